@@ -1,0 +1,25 @@
+import uuid
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from kipdee.auth.models import User
+from kipdee.database import add_row_lock
+from kipdee.errors import AuthenticationError, ErrorCode
+
+
+def get_identifier_values(identifier: str) -> dict[str, str]:
+    """Return `identifier` keyed by the `User` column that holds it."""
+    return {"email" if "@" in identifier else "phone": identifier}
+
+
+async def find_user(session: AsyncSession, identifier: str) -> User | None:
+    return await session.scalar(select(User).filter_by(**get_identifier_values(identifier)))
+
+
+async def lock_active_user(session: AsyncSession, user_id: uuid.UUID) -> User:
+    """Serialize one customer's writes. Lock order: user, applications, collateral."""
+    user = await session.scalar(add_row_lock(select(User).filter_by(id=user_id, is_active=True)))
+    if user is None:
+        raise AuthenticationError(ErrorCode.ACCOUNT_DELETED, f"user_id={user_id} is deleted")
+    return user

@@ -1,0 +1,76 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import Annotated, TypeVar
+
+from fastapi import Depends, Request
+from sqlalchemy import URL, Select, exc, make_url
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+
+from kipdee.errors import DomainError, ServiceUnavailableError
+from kipdee.settings import get_settings
+
+POOL_SIZE = 20
+CONNECTION_TIMEOUT_SECONDS = 5
+# SQLSTATE classes: connection exception, insufficient resources, operator intervention.
+OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+
+ModelT = TypeVar("ModelT")
+
+
+def get_database_url() -> URL:
+    """Return `DATABASE_URL` for asyncpg, whose name for libpq's `sslmode` is `ssl`."""
+    url = make_url(get_settings().database_url)
+    query = {"ssl" if name == "sslmode" else name: value for name, value in url.query.items()}
+    return url.set(drivername="postgresql+asyncpg", query=query)
+
+
+def create_database_engine() -> AsyncEngine:
+    return create_async_engine(
+        get_database_url(),
+        pool_size=POOL_SIZE,
+        max_overflow=0,
+        pool_timeout=CONNECTION_TIMEOUT_SECONDS,
+        connect_args={"timeout": CONNECTION_TIMEOUT_SECONDS},
+        hide_parameters=True,
+    )
+
+
+def is_database_outage(error: Exception) -> bool:
+    if isinstance(error, exc.DBAPIError):
+        sqlstate = getattr(error.orig, "sqlstate", None) or ""
+        return error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_CLASSES)
+    return isinstance(error, OSError | exc.TimeoutError)
+
+
+@asynccontextmanager
+async def open_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
+    """Yield a session that commits on exit and rolls back on an exception."""
+    async with AsyncSession(engine, expire_on_commit=False) as session:
+        try:
+            yield session
+            await session.commit()
+        except DomainError as error:
+            if error.commits_transaction:
+                await session.commit()
+            raise
+        except Exception as error:
+            if is_database_outage(error):
+                raise ServiceUnavailableError("the database is unavailable") from error
+            raise
+
+
+async def get_session(request: Request) -> AsyncIterator[AsyncSession]:
+    # AUTOCOMMIT saves a GET request the round trips for BEGIN and COMMIT.
+    state = request.app.state
+    engine = state.autocommit_engine if request.method == "GET" else state.engine
+    async with open_session(engine) as session:
+        yield session
+
+
+# scope="function" commits before the response is sent, so a failed commit never returns 2xx.
+Session = Annotated[AsyncSession, Depends(get_session, scope="function")]
+
+
+def add_row_lock(statement: Select[ModelT]) -> Select[ModelT]:
+    """Lock the selected rows (FOR NO KEY UPDATE) and refresh copies that the session holds."""
+    return statement.with_for_update(key_share=True).execution_options(populate_existing=True)

@@ -1,0 +1,55 @@
+import pytest
+from httpx import ASGITransport, AsyncClient
+from hypothesis import settings
+from sqlalchemy import text
+
+from dev.databases import use_temporary_storage
+from dev.environment import load_environment
+from kipdee.app import create_app
+from kipdee.models import Base
+from tests.support.factory import Factory
+
+settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None, database=None)
+settings.load_profile("seeded")
+
+
+@pytest.fixture(scope="session", autouse=True)
+def temporary_storage():
+    load_environment()
+    with use_temporary_storage():
+        yield
+
+
+@pytest.fixture(scope="session")
+async def app(temporary_storage):
+    app = create_app()
+    yield app
+    await app.state.engine.dispose()
+
+
+@pytest.fixture
+async def engine(app):
+    """The app's engine, on empty tables."""
+    async with app.state.engine.begin() as connection:
+        # A trigger refuses DELETE on this table's rows.
+        await connection.execute(text("TRUNCATE audit_entries"))
+        for table in reversed(Base.metadata.sorted_tables):
+            await connection.execute(table.delete())
+    return app.state.engine
+
+
+@pytest.fixture
+def client(app, engine):
+    """A client with no credentials."""
+    return AsyncClient(transport=ASGITransport(app), base_url="https://testserver")
+
+
+@pytest.fixture
+def factory(app, engine):
+    return Factory(app)
+
+
+@pytest.fixture
+async def customer(factory):
+    """A signed-in customer without a KYC profile."""
+    return await factory.create_customer()

@@ -1,0 +1,80 @@
+"""Arranges records through the API and the services that production uses."""
+
+import itertools
+
+import pyotp
+from httpx import ASGITransport, AsyncClient
+
+from dev.sample_customers import create_user
+from kipdee.audit.decisions import Decision
+from kipdee.auth.sessions import start_auth_session
+from kipdee.database import open_session
+from kipdee.kyc.decisions import approve_kyc, reject_kyc
+from kipdee.kyc.models import KycProfile, KycRejectionReason
+from kipdee.passwords import password_helper
+from kipdee.staff.models import StaffMember, StaffRole
+from tests.support.kyc import create_kyc_body
+
+PASSWORD = "correct-horse-1"
+HASHED_PASSWORD = password_helper.hash(PASSWORD)
+
+
+class CustomerClient(AsyncClient):
+    """An HTTP client that sends one customer's access token."""
+
+    def __init__(self, app, identifier, tokens):
+        super().__init__(
+            transport=ASGITransport(app),
+            base_url="https://testserver",
+            headers={"Authorization": f"Bearer {tokens.access_token}"},
+        )
+        self.identifier = identifier
+        self.user_id = tokens.user_id
+        self.tokens = tokens
+
+
+class Factory:
+    def __init__(self, app):
+        self.app = app
+        self.engine = app.state.engine
+        self.sequence = itertools.count(1)
+
+    async def create_customer(self, identifier=None):
+        identifier = identifier or f"+8562077{next(self.sequence):06}"
+        async with open_session(self.engine) as session:
+            user = await create_user(session, identifier, HASHED_PASSWORD)
+            tokens = await start_auth_session(session, user.id)
+        return CustomerClient(self.app, identifier, tokens)
+
+    async def create_staff(self, role=StaffRole.OFFICER):
+        staff = StaffMember(
+            email=f"staff{next(self.sequence)}@example.com",
+            name="Kham Vongsa",
+            role=role,
+            hashed_password=HASHED_PASSWORD,
+            totp_secret=pyotp.random_base32(),
+            last_totp_step=0,
+        )
+        async with open_session(self.engine) as session:
+            session.add(staff)
+        return staff
+
+    async def apply_decision(self, decide, model, record_id, *arguments, note=None, version=None):
+        """Call the service function `decide` as an officer, on the current version by default."""
+        officer = await self.create_staff()
+        async with open_session(self.engine) as session:
+            record = await session.get_one(model, record_id)
+            decision = Decision(officer.id, record.id, version or record.version, note)
+            await decide(session, decision, *arguments)
+
+    async def create_kyc(self, customer, status="approved", **overrides):
+        body = await create_kyc_body(customer, **overrides)
+        kyc_id = (await customer.put("/kyc", json=body)).raise_for_status().json()["id"]
+        if status != "draft":
+            (await customer.post("/kyc/submit")).raise_for_status()
+        if status == "approved":
+            await self.apply_decision(approve_kyc, KycProfile, kyc_id)
+        if status == "rejected":
+            reason = KycRejectionReason.PHOTO_UNCLEAR
+            await self.apply_decision(reject_kyc, KycProfile, kyc_id, reason, note="Too dark")
+        return (await customer.get("/kyc")).json()

@@ -1,0 +1,7 @@
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def get_field_errors(response):
+    assert response.status_code == 422, response.text
+    return response.json()["fields"]
