@@ -1,3 +1,5 @@
+from datetime import timedelta
+
 import pytest
 from httpx import ASGITransport, AsyncClient
 from hypothesis import settings
@@ -6,6 +8,7 @@ from sqlalchemy import text
 from dev.databases import use_temporary_storage
 from dev.environment import load_environment
 from kipdee.app import create_app
+from kipdee.clock import get_current_time
 from kipdee.models import Base
 from tests.support.factory import Factory
 
@@ -53,3 +56,9 @@ def factory(app, engine):
 async def customer(factory):
     """A signed-in customer without a KYC profile."""
     return await factory.create_customer()
+
+
+@pytest.fixture
+def advance_clock(time_machine):
+    """Move the clock forward by the keyword arguments of `timedelta`."""
+    return lambda **duration: time_machine.move_to(get_current_time() + timedelta(**duration))

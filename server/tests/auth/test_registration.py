@@ -1,6 +1,5 @@
 import asyncio
 from collections import Counter
-from datetime import timedelta
 
 import pytest
 from sqlalchemy import select, text
@@ -116,8 +115,8 @@ async def test_verify_reports_a_completed_challenge(client, answer):
     assert get_error(response) == (409, "challenge_completed")
 
 
-async def test_code_expires_after_10_minutes(client, answer, time_machine):
-    time_machine.shift(timedelta(minutes=10))
+async def test_code_expires_after_10_minutes(client, answer, advance_clock):
+    advance_clock(minutes=10)
 
     response = await client.post("/auth/verify", json=answer)
 
