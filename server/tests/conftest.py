@@ -59,6 +59,12 @@ async def customer(factory):
 
 
 @pytest.fixture
+async def approved_customer(factory):
+    """A signed-in customer whose KYC is approved."""
+    return await factory.create_approved_customer()
+
+
+@pytest.fixture
 def advance_clock(time_machine):
     """Move the clock forward by the keyword arguments of `timedelta`."""
     return lambda **duration: time_machine.move_to(get_current_time() + timedelta(**duration))

@@ -6,13 +6,26 @@ import pyotp
 from httpx import ASGITransport, AsyncClient
 
 from dev.sample_customers import create_user
+from dev.sample_products import BUSINESS_LOAN
+from kipdee.applications.models import LoanApplication
 from kipdee.audit.decisions import Decision
 from kipdee.auth.sessions import start_auth_session
+from kipdee.collateral.models import Collateral
 from kipdee.database import open_session
 from kipdee.kyc.decisions import approve_kyc, reject_kyc
 from kipdee.kyc.models import KycProfile, KycRejectionReason
 from kipdee.passwords import password_helper
+from kipdee.products.models import LoanProduct
 from kipdee.staff.models import StaffMember, StaffRole
+from tests.support.applications import (
+    APPLICATION_DECISION_BY_STATUS,
+    APPLICATION_FIELDS,
+    STATUS_PATHS,
+    post_submit,
+    post_withdraw,
+    reload_application,
+)
+from tests.support.collateral import COLLATERAL_DECISION_BY_STATUS, create_collateral_body
 from tests.support.kyc import create_kyc_body
 
 PASSWORD = "correct-horse-1"
@@ -78,3 +91,49 @@ class Factory:
             reason = KycRejectionReason.PHOTO_UNCLEAR
             await self.apply_decision(reject_kyc, KycProfile, kyc_id, reason, note="Too dark")
         return (await customer.get("/kyc")).json()
+
+    async def create_approved_customer(self, identifier=None, **kyc_overrides):
+        customer = await self.create_customer(identifier)
+        await self.create_kyc(customer, "approved", **kyc_overrides)
+        return customer
+
+    async def create_product(self, **overrides):
+        """Store BUSINESS_LOAN with `overrides` as column values, and return the `LoanProduct`."""
+        product = LoanProduct(**BUSINESS_LOAN.model_dump() | overrides)
+        async with open_session(self.engine) as session:
+            session.add(product)
+        return product
+
+    async def create_collateral(
+        self, customer, status="unverified", collateral_type="land", **overrides
+    ):
+        body = await create_collateral_body(customer, collateral_type, **overrides)
+        item = (await customer.post("/collateral", json=body)).raise_for_status().json()
+        if status != "unverified":
+            await self.decide_collateral(item, status)
+        return (await customer.get(f"/collateral/{item['id']}")).json()
+
+    async def decide_collateral(self, item, status, **options):
+        decide = COLLATERAL_DECISION_BY_STATUS[status]
+        await self.apply_decision(decide, Collateral, item["id"], **options)
+
+    async def create_application(self, customer, status="draft", product=None, **overrides):
+        """`customer` needs approved KYC. `overrides` are fields of `POST /applications`."""
+        product = product or await self.create_product()
+        body = APPLICATION_FIELDS | {"productId": str(product.id)} | overrides
+        application = (await customer.post("/applications", json=body)).raise_for_status().json()
+        for next_status in STATUS_PATHS[status]:
+            await self.change_application_status(customer, application, next_status)
+        return await reload_application(customer, application)
+
+    async def change_application_status(self, customer, application, status):
+        if status == "submitted":
+            (await post_submit(customer, application)).raise_for_status()
+        elif status == "withdrawn":
+            (await post_withdraw(customer, application)).raise_for_status()
+        else:
+            await self.decide_application(application, status)
+
+    async def decide_application(self, application, status, **options):
+        decide = APPLICATION_DECISION_BY_STATUS[status]
+        await self.apply_decision(decide, LoanApplication, application["id"], **options)
