@@ -7,13 +7,14 @@ from pathlib import Path
 from dotenv import load_dotenv
 
 from kipdee.settings import get_settings
+from kipdee.startup import DEVELOPMENT_SECRET_PREFIX
 
 ROOT_DIRECTORY = Path(__file__).parents[2]
 ACCOUNTS = json.loads((ROOT_DIRECTORY / "dev" / "accounts.json").read_text())
 DEFAULT_ENVIRONMENT = {
     "DATABASE_URL": "postgresql:///kipdee_dev",
-    "SECRET_KEY": "development-secret-key-0123456789abcdef",
-    "ENCRYPTION_KEY": "development-encryption-key-0123456789abcdef",
+    "SECRET_KEY": f"{DEVELOPMENT_SECRET_PREFIX}secret-key-0123456789abcdef",
+    "ENCRYPTION_KEY": f"{DEVELOPMENT_SECRET_PREFIX}encryption-key-0123456789abcdef",
     "MEDIA_DIRECTORY": str(ROOT_DIRECTORY / "server" / ".media"),
     "INSTITUTION_NAME_LO": "ສະຖາບັນການເງິນຈຸລະພາກ ກີບດີ",
     "INSTITUTION_NAME_EN": "Kipdee Microfinance Institution",

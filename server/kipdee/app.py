@@ -24,6 +24,7 @@ from kipdee.middleware import DefaultHeadersMiddleware
 from kipdee.products.router import router as products_router
 
 MAX_JSON_BODY_BYTES = 64 * 1024
+QUERY_TIMEOUT_SECONDS = 30
 DEFAULT_HEADERS = {"Cache-Control": "no-store", "X-Content-Type-Options": "nosniff"}
 API_ROUTERS = [
     applications_router,
@@ -60,7 +61,7 @@ def create_app() -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    app.state.engine = create_database_engine()
+    app.state.engine = create_database_engine(QUERY_TIMEOUT_SECONDS)
     app.state.autocommit_engine = app.state.engine.execution_options(isolation_level="AUTOCOMMIT")
     app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(DefaultHeadersMiddleware, headers=DEFAULT_HEADERS)

@@ -11,8 +11,13 @@ from kipdee.settings import get_settings
 
 POOL_SIZE = 20
 CONNECTION_TIMEOUT_SECONDS = 5
-# SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-OUTAGE_SQLSTATE_CLASSES = ("08", "53", "57")
+OUTAGE_SQLSTATE_PREFIXES = (
+    "08",  # Connection exception.
+    "25006",  # Read-only transaction: the server is a standby during a failover.
+    "53",  # Insufficient resources.
+    "55000",  # The database does not accept connections.
+    "57",  # Operator intervention.
+)
 
 ModelT = TypeVar("ModelT")
 
@@ -24,21 +29,25 @@ def get_database_url() -> URL:
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
-def create_database_engine() -> AsyncEngine:
+def create_database_engine(query_timeout_seconds: float | None = None) -> AsyncEngine:
     return create_async_engine(
         get_database_url(),
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
-        connect_args={"timeout": CONNECTION_TIMEOUT_SECONDS},
+        connect_args={
+            "timeout": CONNECTION_TIMEOUT_SECONDS,
+            "command_timeout": query_timeout_seconds,
+        },
         hide_parameters=True,
     )
 
 
-def is_database_outage(error: Exception) -> bool:
+def is_storage_outage(error: Exception) -> bool:
+    """`OSError` covers a refused connection, a query timeout and a full disk."""
     if isinstance(error, exc.DBAPIError):
         sqlstate = getattr(error.orig, "sqlstate", None) or ""
-        return error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_CLASSES)
+        return error.connection_invalidated or sqlstate.startswith(OUTAGE_SQLSTATE_PREFIXES)
     return isinstance(error, OSError | exc.TimeoutError)
 
 
@@ -54,8 +63,8 @@ async def open_session(engine: AsyncEngine) -> AsyncIterator[AsyncSession]:
                 await session.commit()
             raise
         except Exception as error:
-            if is_database_outage(error):
-                raise ServiceUnavailableError("the database is unavailable") from error
+            if is_storage_outage(error):
+                raise ServiceUnavailableError("the database or the disk is unavailable") from error
             raise
 
 

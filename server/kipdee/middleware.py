@@ -1,7 +1,12 @@
+import secrets
+import time
 from collections.abc import Mapping
 
+import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
+
+logger = structlog.get_logger()
 
 
 class DefaultHeadersMiddleware:
@@ -20,3 +25,32 @@ class DefaultHeadersMiddleware:
             await send(message)
 
         await self.app(scope, receive, send_with_headers)
+
+
+class RequestLogMiddleware:
+    """Logs one line per HTTP request, and adds its id to the response and to every log line."""
+
+    def __init__(self, app: ASGIApp) -> None:
+        self.app = app
+
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        request_id = secrets.token_hex(8)
+        # Each request runs in a task of its own, so the binding ends with the request.
+        structlog.contextvars.bind_contextvars(request_id=request_id)
+        start_time = time.perf_counter()
+
+        async def send_and_log(message: Message) -> None:
+            if message["type"] == "http.response.start":
+                MutableHeaders(scope=message).append("X-Request-ID", request_id)
+                # The path and the query string are the client's text, so the route's name
+                # stands in for them.
+                logger.info(
+                    "request",
+                    method=scope.get("method"),
+                    route=scope["route"].name if "route" in scope else None,
+                    status=message["status"],
+                    duration_ms=round((time.perf_counter() - start_time) * 1000, 1),
+                )
+            await send(message)
+
+        await self.app(scope, receive, send_and_log)

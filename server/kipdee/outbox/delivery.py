@@ -9,13 +9,12 @@ from kipdee.clock import get_current_time
 from kipdee.database import open_session
 from kipdee.outbox.models import OutboxMessage
 
-MAX_RETRY_DELAY_SECONDS = 30
+# The fast retries outlast the 10 minutes of a code, for which a customer is waiting.
+FAST_RETRY_COUNT = 25
+MAX_FAST_RETRY_DELAY = timedelta(seconds=30)
+SLOW_RETRY_DELAY = timedelta(minutes=15)
 
 logger = logging.getLogger(__name__)
-
-
-class DeliveryError(Exception):
-    """The mailer could not send a message. The text holds no recipient or body."""
 
 
 class Mailer(Protocol):
@@ -46,10 +45,18 @@ async def deliver_message(session: AsyncSession, mailer: Mailer, message: Outbox
         return
     try:
         await mailer.send_message(message)
-    except DeliveryError as error:
+    except Exception:
+        # Any failure defers the message, which would otherwise stay first and block the others.
         message.attempt_count += 1
-        delay_seconds = min(2**message.attempt_count, MAX_RETRY_DELAY_SECONDS)
-        message.next_attempt_at = get_current_time() + timedelta(seconds=delay_seconds)
-        logger.warning("delivery of message_id=%s failed: %s", message.id, error)
+        message.next_attempt_at = get_current_time() + get_retry_delay(message.attempt_count)
+        logger.exception(
+            "delivery of message_id=%s failed; attempt_count=%s", message.id, message.attempt_count
+        )
     else:
         await session.delete(message)
+
+
+def get_retry_delay(attempt_count: int) -> timedelta:
+    if attempt_count > FAST_RETRY_COUNT:
+        return SLOW_RETRY_DELAY
+    return min(timedelta(seconds=2**attempt_count), MAX_FAST_RETRY_DELAY)

@@ -1,0 +1,9 @@
+"""The production entry point of the API and the console: `uvicorn kipdee.asgi:app`."""
+
+from kipdee.app import create_app
+from kipdee.middleware import RequestLogMiddleware
+from kipdee.startup import prepare_production_process
+
+prepare_production_process()
+# Wrapping the whole app gives a request id to its 500 responses too, unlike add_middleware.
+app = RequestLogMiddleware(create_app())
