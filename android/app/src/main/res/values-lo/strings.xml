@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">ກີບດີ</string>
+</resources>
