@@ -104,19 +104,25 @@ async def save_draft(
     product = await get_active_product(session, body.product_id or application.product_id)
     if body.collateral_ids is not None:
         await check_collateral_usable(session, application.user_id, body.collateral_ids)
-        application.collateral_links = [
-            ApplicationCollateral(collateral_id=collateral_id)
-            for collateral_id in set(body.collateral_ids)
-        ]
+        link_collateral(application, set(body.collateral_ids))
     application.assign_values(
         body.model_dump(exclude_unset=True, exclude={"id", "product_id", "collateral_ids"})
     )
     check_product_ranges(application, product)
     copy_product(application, product)
-    application.mark_updated()
+    # A repeated request changes nothing, so it keeps the `version` that Review displays.
+    if session.is_modified(application):
+        application.mark_updated()
     session.add(application)
     await session.flush()
     return await get_application(session, application.user_id, application.id)
+
+
+def link_collateral(application: LoanApplication, collateral_ids: set[uuid.UUID]) -> None:
+    if collateral_ids != set(application.collateral_ids):
+        application.collateral_links = [
+            ApplicationCollateral(collateral_id=collateral_id) for collateral_id in collateral_ids
+        ]
 
 
 def copy_product(application: LoanApplication, product: LoanProduct) -> None:
