@@ -90,6 +90,7 @@ async def complete_password_reset(session: AsyncSession, answer: PasswordResetAn
     user = await find_user(session, challenge.identifier)
     if user is None:
         raise NotFoundError(f"user of challenge_id={challenge.id}")
+    user = await lock_active_user(session, user.id)
     user.hashed_password = await hash_password(answer.new_password)
     await revoke_auth_sessions(session, AuthSession.user_id == user.id)
     await clear_hits(session, WRONG_PASSWORD_LIMIT, challenge.identifier)
