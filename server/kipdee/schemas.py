@@ -1,6 +1,7 @@
 """The base model and the field types that the API's schemas share."""
 
 import re
+from datetime import date
 from decimal import Decimal
 from typing import Annotated
 
@@ -24,6 +25,7 @@ MAX_TERM_MONTHS = 360
 # Control characters other than tab, LF and CR, and surrogates. PostgreSQL refuses NUL and
 # surrogates in text and JSONB.
 FORBIDDEN_CHARACTERS = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\x7f-\x9f\ud800-\udfff]")
+DATE_FORMAT = re.compile(r"[0-9]{4}-[0-9]{2}-[0-9]{2}")
 
 
 class ApiModel(BaseModel):
@@ -65,12 +67,23 @@ def validate_phone_number(text: str) -> str:
     return phone_number
 
 
+def check_date_format(value: object) -> object:
+    # Pydantic also accepts a Unix timestamp, and a midnight in any time zone.
+    if not DATE_FORMAT.fullmatch(str(value)):
+        raise create_field_error(FieldErrorCode.INVALID)
+    return value
+
+
 ShortText = Annotated[str, Field(min_length=1, max_length=100), BeforeValidator(validate_text)]
 LongText = Annotated[str, Field(max_length=500), BeforeValidator(validate_text)]
 PersonName = Annotated[ShortText, AfterValidator(validate_name)]
 PhoneNumber = Annotated[ShortText, AfterValidator(validate_phone_number)]
 DocumentNumber = Annotated[
     str, Field(min_length=1, max_length=32), BeforeValidator(validate_number_text)
+]
+# The upper bound refuses a Buddhist-era year such as 2570.
+CalendarDate = Annotated[
+    date, Field(ge=date(1900, 1, 1), le=date(2199, 12, 31)), BeforeValidator(check_date_format)
 ]
 Amount = Annotated[int, Field(strict=True, ge=0, le=MAX_AMOUNT)]
 PositiveAmount = Annotated[int, Field(strict=True, ge=1, le=MAX_AMOUNT)]

@@ -23,5 +23,5 @@ async def save_kyc(session: Session, user: LockedUser, body: KycUpdate) -> KycPr
 
 @router.post("/submit", response_model=KycRead)
 async def submit_kyc(session: Session, user: LockedUser) -> KycProfile:
-    """Send the profile for review. Repeating the call returns the pending profile."""
+    """Send the profile for review. Repeating the call returns the current profile."""
     return await service.submit_kyc(session, user.id)

@@ -1,16 +1,21 @@
 import uuid
-from datetime import date, datetime
+from datetime import datetime
 from enum import StrEnum, auto
-from typing import Annotated, Literal
+from typing import Annotated, Literal, Self
 
-from pydantic import Field
+from pydantic import Field, model_validator
 
 from kipdee.kyc.models import DocumentType, KycKind, KycRejectionReason, KycStatus
 from kipdee.media.schemas import StorageKey
-from kipdee.schemas import Amount, ApiModel, DocumentNumber, PersonName, PhoneNumber, ShortText
-
-# The upper bound refuses a Buddhist-era year such as 2570.
-CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2199, 12, 31))]
+from kipdee.schemas import (
+    Amount,
+    ApiModel,
+    CalendarDate,
+    DocumentNumber,
+    PersonName,
+    PhoneNumber,
+    ShortText,
+)
 
 
 class Gender(StrEnum):
@@ -96,6 +101,13 @@ class IdDocumentFields(ApiModel):
     expiry_date: CalendarDate | None = None
     front_key: StorageKey
     back_key: StorageKey | None = None
+
+    @model_validator(mode="after")
+    def discard_passport_back_key(self) -> Self:
+        """A form can still hold the back of the document type that was selected before."""
+        if self.doc_type is DocumentType.PASSPORT:
+            self.back_key = None
+        return self
 
     @property
     def photo_keys(self) -> list[str]:

@@ -54,7 +54,7 @@ async def submit_kyc(session: AsyncSession, user_id: uuid.UUID) -> KycProfile:
     profile = await session.scalar(add_row_lock(select_profile(user_id)))
     if profile is None:
         raise NotFoundError(f"KYC profile of user_id={user_id}")
-    if profile.status is not KycStatus.PENDING:
+    if profile.status in EDITABLE_STATUSES:
         check_kyc_rules(kyc_adapter.validate_python(profile, from_attributes=True))
         await change_kyc_status(session, profile, KycStatus.PENDING)
     return profile
