@@ -14,6 +14,7 @@ from kipdee.products.models import ProductCategory
 from kipdee.schemas import ApiModel, Apr, LongText, PositiveAmount, TermMonths
 
 MAX_COLLATERAL_PER_APPLICATION = 10
+MAX_VERSION = 2**31 - 1
 
 CollateralIds = Annotated[list[uuid.UUID], Field(max_length=MAX_COLLATERAL_PER_APPLICATION)]
 
@@ -37,7 +38,7 @@ class ApplicationCreate(ApplicationUpdate):
 class ApplicationSubmit(ApiModel):
     """The figures that the customer saw when they accepted the declaration."""
 
-    version: int
+    version: Annotated[int, Field(strict=True, ge=1, le=MAX_VERSION)]
     max_apr: Apr
 
 
