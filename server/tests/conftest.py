@@ -68,3 +68,9 @@ async def approved_customer(factory):
 def advance_clock(time_machine):
     """Move the clock forward by the keyword arguments of `timedelta`."""
     return lambda **duration: time_machine.move_to(get_current_time() + timedelta(**duration))
+
+
+@pytest.fixture
+def freeze_clock(time_machine):
+    """Stop the clock on a whole second, so that only `advance_clock` moves it."""
+    time_machine.move_to(get_current_time().replace(microsecond=0), tick=False)

@@ -33,6 +33,16 @@ STATUS_PATHS = {
     "rejected": ["submitted", "under_review", "rejected"],
     "disbursed": ["submitted", "under_review", "approved", "disbursed"],
 }
+NON_DRAFT_STATUSES = [status for status in STATUS_PATHS if status != "draft"]
+
+
+async def post_application(customer, product, **overrides):
+    body = APPLICATION_FIELDS | {"productId": str(product.id)} | overrides
+    return await customer.post("/applications", json=body)
+
+
+async def patch_application(customer, application, **body):
+    return await customer.patch(f"/applications/{application['id']}", json=body)
 
 
 async def reload_application(customer, application):

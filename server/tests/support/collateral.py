@@ -28,3 +28,16 @@ async def create_collateral_body(customer, collateral_type="land", details=None,
         "details": DETAILS_BY_TYPE[collateral_type] | (details or {}),
         "photoKeys": [await upload_photo(customer)],
     } | overrides
+
+
+async def post_collateral(customer, collateral_type="land", **overrides):
+    body = await create_collateral_body(customer, collateral_type, **overrides)
+    return await customer.post("/collateral", json=body)
+
+
+async def patch_collateral(customer, item, **body):
+    return await customer.patch(f"/collateral/{item['id']}", json=body)
+
+
+async def reload_collateral(customer, item):
+    return (await customer.get(f"/collateral/{item['id']}")).raise_for_status().json()

@@ -1,6 +1,7 @@
 """Arranges records through the API and the services that production uses."""
 
 import itertools
+from functools import partial
 
 import pyotp
 from httpx import ASGITransport, AsyncClient
@@ -19,13 +20,17 @@ from kipdee.products.models import LoanProduct
 from kipdee.staff.models import StaffMember, StaffRole
 from tests.support.applications import (
     APPLICATION_DECISION_BY_STATUS,
-    APPLICATION_FIELDS,
     STATUS_PATHS,
+    post_application,
     post_submit,
     post_withdraw,
     reload_application,
 )
-from tests.support.collateral import COLLATERAL_DECISION_BY_STATUS, create_collateral_body
+from tests.support.collateral import (
+    COLLATERAL_DECISION_BY_STATUS,
+    post_collateral,
+    reload_collateral,
+)
 from tests.support.kyc import create_kyc_body
 
 PASSWORD = "correct-horse-1"
@@ -59,6 +64,12 @@ class Factory:
             tokens = await start_auth_session(session, user.id)
         return CustomerClient(self.app, identifier, tokens)
 
+    async def sign_in(self, customer):
+        """Return a client with a new `AuthSession` of the same customer."""
+        async with open_session(self.engine) as session:
+            tokens = await start_auth_session(session, customer.user_id)
+        return CustomerClient(self.app, customer.identifier, tokens)
+
     async def create_staff(self, role=StaffRole.OFFICER):
         staff = StaffMember(
             email=f"staff{next(self.sequence)}@example.com",
@@ -82,15 +93,21 @@ class Factory:
 
     async def create_kyc(self, customer, status="approved", **overrides):
         body = await create_kyc_body(customer, **overrides)
-        kyc_id = (await customer.put("/kyc", json=body)).raise_for_status().json()["id"]
+        profile = (await customer.put("/kyc", json=body)).raise_for_status().json()
         if status != "draft":
-            (await customer.post("/kyc/submit")).raise_for_status()
-        if status == "approved":
-            await self.apply_decision(approve_kyc, KycProfile, kyc_id)
-        if status == "rejected":
-            reason = KycRejectionReason.PHOTO_UNCLEAR
-            await self.apply_decision(reject_kyc, KycProfile, kyc_id, reason, note="Too dark")
+            await self.change_kyc_status(customer, profile, "pending")
+        if status in ("approved", "rejected"):
+            await self.change_kyc_status(customer, profile, status)
         return (await customer.get("/kyc")).json()
+
+    async def change_kyc_status(self, customer, profile, status):
+        if status == "pending":
+            (await customer.post("/kyc/submit")).raise_for_status()
+        elif status == "approved":
+            await self.apply_decision(approve_kyc, KycProfile, profile["id"])
+        else:
+            reject = partial(reject_kyc, reason=KycRejectionReason.PHOTO_UNCLEAR)
+            await self.apply_decision(reject, KycProfile, profile["id"], note="Too dark")
 
     async def create_approved_customer(self, identifier=None, **kyc_overrides):
         customer = await self.create_customer(identifier)
@@ -104,14 +121,18 @@ class Factory:
             session.add(product)
         return product
 
+    async def update_product(self, product_id, **values):
+        async with open_session(self.engine) as session:
+            (await session.get_one(LoanProduct, product_id)).assign_values(values)
+
     async def create_collateral(
         self, customer, status="unverified", collateral_type="land", **overrides
     ):
-        body = await create_collateral_body(customer, collateral_type, **overrides)
-        item = (await customer.post("/collateral", json=body)).raise_for_status().json()
+        response = await post_collateral(customer, collateral_type, **overrides)
+        item = response.raise_for_status().json()
         if status != "unverified":
             await self.decide_collateral(item, status)
-        return (await customer.get(f"/collateral/{item['id']}")).json()
+        return await reload_collateral(customer, item)
 
     async def decide_collateral(self, item, status, **options):
         decide = COLLATERAL_DECISION_BY_STATUS[status]
@@ -120,8 +141,8 @@ class Factory:
     async def create_application(self, customer, status="draft", product=None, **overrides):
         """`customer` needs approved KYC. `overrides` are fields of `POST /applications`."""
         product = product or await self.create_product()
-        body = APPLICATION_FIELDS | {"productId": str(product.id)} | overrides
-        application = (await customer.post("/applications", json=body)).raise_for_status().json()
+        response = await post_application(customer, product, **overrides)
+        application = response.raise_for_status().json()
         for next_status in STATUS_PATHS[status]:
             await self.change_application_status(customer, application, next_status)
         return await reload_application(customer, application)

@@ -3,10 +3,14 @@ from io import BytesIO
 from PIL import Image
 
 
-def create_image(size=(64, 48), color="teal", image_format="JPEG", **save_options):
+def encode_image(image, image_format="JPEG", **save_options):
     output = BytesIO()
-    Image.new("RGB", size, color).save(output, image_format, **save_options)
+    image.save(output, image_format, **save_options)
     return output.getvalue()
+
+
+def create_image(size=(64, 48), color="teal", image_format="JPEG", **save_options):
+    return encode_image(Image.new("RGB", size, color), image_format, **save_options)
 
 
 async def post_photo(client, content):

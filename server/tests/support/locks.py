@@ -1,0 +1,22 @@
+import asyncio
+
+from sqlalchemy import text
+
+from tests.support.polling import wait_until
+
+SELECT_IS_BLOCKING = text(
+    "SELECT EXISTS (SELECT FROM pg_locks"
+    " WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))"
+)
+
+
+async def commit_when_blocking(session, coroutine):
+    """Run `coroutine`, commit `session` once it waits for one of its locks, return the result."""
+    task = asyncio.create_task(coroutine)
+
+    async def is_blocked_or_done():
+        return task.done() or await session.scalar(SELECT_IS_BLOCKING)
+
+    await wait_until(is_blocked_or_done)
+    await session.commit()
+    return await task
