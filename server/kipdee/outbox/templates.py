@@ -1,4 +1,7 @@
-"""Message texts. Each body fits one SMS: 70 characters in Lao, 160 in English."""
+"""Message texts. Each body fits one SMS: 70 characters in Lao, 160 in English.
+
+The Lao translations are model-written.
+"""
 
 from typing import NamedTuple
 

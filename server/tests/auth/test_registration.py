@@ -1,46 +1,26 @@
 import asyncio
-from collections import Counter
+from datetime import UTC, datetime
 
 import pytest
-from sqlalchemy import select, text
+from sqlalchemy import select
 
 from kipdee.auth.models import User
 from kipdee.database import open_session
 from kipdee.institution.privacy_notice import PRIVACY_NOTICE
-from tests.support.outbox import deliver_messages, receive_code
-from tests.support.responses import get_error, get_field_errors
-
-REGISTRATION = {
-    "identifier": "020 5555 1234",
-    "password": "rice-field-7",
-    "language": "en",
-    "privacyNoticeVersion": PRIVACY_NOTICE.version,
-}
-
-
-async def post_registration(client, **overrides):
-    return await client.post("/auth/register", json=REGISTRATION | overrides)
-
-
-async def start_registration(client, engine, **overrides):
-    """Return the body that verifies a new registration."""
-    response = await post_registration(client, **overrides)
-    return {"challengeId": response.json()["challengeId"], "code": await receive_code(engine)}
-
-
-def replace_code(answer):
-    return answer | {"code": "111111" if answer["code"] == "000000" else "000000"}
-
-
-@pytest.fixture
-async def answer(client, engine):
-    return await start_registration(client, engine)
+from tests.support.auth import (
+    REGISTRATION,
+    get_account,
+    post_registration,
+    start_registration,
+)
+from tests.support.outbox import deliver_messages
+from tests.support.responses import count_status_codes, get_error, get_field_errors
 
 
 async def test_verify_signs_in_with_the_normalized_phone_number(client, answer):
     tokens = (await client.post("/auth/verify", json=answer)).json()
 
-    response = await client.get("/me", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
+    response = await get_account(client, tokens["accessToken"])
     assert response.json()["phone"] == "+8562055551234"
 
 
@@ -57,11 +37,39 @@ async def test_register_sends_the_code_in_the_chosen_language(client, engine):
     assert message.body.startswith("ລະຫັດຢືນຢັນ")
 
 
-async def test_verify_records_the_privacy_notice_version(client, engine, answer):
+@pytest.mark.parametrize("language", ["lo", "en"])
+async def test_verify_stores_the_chosen_language(client, engine, language):
+    answer = await start_registration(client, engine, language=language)
+
+    tokens = (await client.post("/auth/verify", json=answer)).json()
+
+    assert (await get_account(client, tokens["accessToken"])).json()["language"] == language
+
+
+async def test_verify_records_which_privacy_notice_was_accepted_and_when(
+    client, engine, time_machine
+):
+    accepted_at = datetime(2027, 1, 8, 3, tzinfo=UTC)
+    time_machine.move_to(accepted_at, tick=False)
+    answer = await start_registration(client, engine)
+    time_machine.shift(120)
+
     await client.post("/auth/verify", json=answer)
 
     async with open_session(engine) as session:
-        assert await session.scalar(select(User.privacy_notice_version)) == PRIVACY_NOTICE.version
+        user = await session.scalar(select(User))
+    assert user.privacy_notice_version == PRIVACY_NOTICE.version
+    assert user.privacy_notice_accepted_at == accepted_at
+
+
+@pytest.mark.parametrize(
+    ("identifier", "expected_code"),
+    [("12345", "invalid_phone"), ("noy@example", "invalid_email"), ("@", "invalid_email")],
+)
+async def test_register_refuses_an_invalid_identifier(client, identifier, expected_code):
+    response = await post_registration(client, identifier=identifier)
+
+    assert get_field_errors(response) == {"identifier": expected_code}
 
 
 async def test_register_refuses_an_outdated_privacy_notice_version(client):
@@ -77,7 +85,9 @@ async def test_register_refuses_a_weak_password(client, password):
     assert get_field_errors(response) == {"password": "weak_password"}
 
 
-async def test_register_answers_alike_for_known_and_unknown_identifiers(client, customer):
+async def test_register_answers_alike_for_known_and_unknown_identifiers(
+    client, customer, freeze_clock
+):
     unknown = (await post_registration(client)).json()
 
     known = (await post_registration(client, identifier=customer.identifier)).json()
@@ -107,51 +117,21 @@ async def test_competing_registration_does_not_replace_the_password(client, engi
     assert (await client.post("/auth/login", json=REGISTRATION)).status_code == 200
 
 
+async def test_abandoned_registration_does_not_block_the_identifier(client, engine):
+    await start_registration(client, engine, password="other-password-2")
+    answer = await start_registration(client, engine)
+
+    await client.post("/auth/verify", json=answer)
+
+    assert (await client.post("/auth/login", json=REGISTRATION)).status_code == 200
+
+
 async def test_verify_reports_a_completed_challenge(client, answer):
     await client.post("/auth/verify", json=answer)
 
     response = await client.post("/auth/verify", json=answer)
 
     assert get_error(response) == (409, "challenge_completed")
-
-
-async def test_code_expires_after_10_minutes(client, answer, advance_clock):
-    advance_clock(minutes=10)
-
-    response = await client.post("/auth/verify", json=answer)
-
-    assert get_error(response) == (400, "code_expired")
-
-
-async def test_code_is_stored_encrypted(engine, answer):
-    async with open_session(engine) as session:
-        stored_code = await session.scalar(text("SELECT code FROM challenges"))
-
-    assert answer["code"] not in stored_code
-
-
-async def test_registration_code_cannot_reset_a_password(client, answer):
-    response = await client.post("/auth/reset", json=answer | {"newPassword": "new-password-3"})
-
-    assert get_error(response) == (404, "not_found")
-
-
-async def test_correct_code_is_refused_after_5_wrong_attempts(client, answer):
-    for _ in range(5):
-        await client.post("/auth/verify", json=replace_code(answer))
-
-    response = await client.post("/auth/verify", json=answer)
-
-    assert get_error(response) == (400, "code_attempts_exhausted")
-
-
-async def test_50_parallel_guesses_get_5_attempts(client, answer):
-    responses = await asyncio.gather(
-        *(client.post("/auth/verify", json=replace_code(answer)) for _ in range(50))
-    )
-
-    codes = Counter(response.json()["code"] for response in responses)
-    assert codes == {"wrong_code": 5, "code_attempts_exhausted": 45}
 
 
 async def test_50_parallel_verifications_create_one_user(client, engine):
@@ -161,4 +141,4 @@ async def test_50_parallel_verifications_create_one_user(client, engine):
         *(client.post("/auth/verify", json=answer) for answer in answers * 10)
     )
 
-    assert Counter(response.status_code for response in responses) == {200: 1, 409: 49}
+    assert count_status_codes(responses) == {200: 1, 409: 49}

@@ -1,0 +1,108 @@
+import pytest
+
+from kipdee.database import open_session
+from tests.support.auth import (
+    NEW_PASSWORD,
+    close_account,
+    get_account,
+    post_forgot,
+    post_login,
+    post_wrong_passwords,
+    replace_code,
+    start_password_reset,
+)
+from tests.support.factory import PASSWORD
+from tests.support.locks import commit_when_blocking
+from tests.support.outbox import deliver_messages
+from tests.support.responses import get_error, get_field_errors
+
+
+@pytest.fixture
+async def reset_answer(client, engine, customer):
+    return await start_password_reset(client, engine, customer.identifier)
+
+
+async def test_forgot_answers_alike_for_known_and_unknown_identifiers(
+    client, customer, freeze_clock
+):
+    known = (await post_forgot(client, customer.identifier)).json()
+
+    unknown = (await post_forgot(client, "nobody@example.com")).json()
+
+    assert unknown | {"challengeId": None} == known | {"challengeId": None}
+
+
+async def test_forgot_sends_nothing_to_an_unknown_identifier(client, engine):
+    await post_forgot(client, "nobody@example.com")
+
+    assert await deliver_messages(engine) == []
+
+
+async def test_reset_signs_in(client, reset_answer):
+    tokens = (await client.post("/auth/reset", json=reset_answer)).json()
+
+    assert (await get_account(client, tokens["accessToken"])).status_code == 200
+
+
+@pytest.mark.parametrize(("password", "expected_status"), [(NEW_PASSWORD, 200), (PASSWORD, 401)])
+async def test_reset_replaces_the_password(
+    client, customer, reset_answer, password, expected_status
+):
+    await client.post("/auth/reset", json=reset_answer)
+
+    assert (await post_login(client, customer.identifier, password)).status_code == expected_status
+
+
+async def test_reset_revokes_the_earlier_sessions(client, customer, reset_answer):
+    await client.post("/auth/reset", json=reset_answer)
+
+    assert (await customer.get("/me")).status_code == 401
+
+
+async def test_reset_keeps_the_sessions_of_another_user(client, factory, reset_answer):
+    other_customer = await factory.create_customer()
+
+    await client.post("/auth/reset", json=reset_answer)
+
+    assert (await other_customer.get("/me")).status_code == 200
+
+
+async def test_reset_clears_the_wrong_password_count(client, customer, reset_answer):
+    await post_wrong_passwords(client, customer.identifier, 10)
+
+    await client.post("/auth/reset", json=reset_answer)
+
+    assert (await post_login(client, customer.identifier, NEW_PASSWORD)).status_code == 200
+
+
+async def test_reset_with_a_wrong_code_keeps_the_password(client, customer, reset_answer):
+    await client.post("/auth/reset", json=replace_code(reset_answer))
+
+    assert (await post_login(client, customer.identifier)).status_code == 200
+
+
+async def test_reset_code_is_single_use(client, reset_answer):
+    await client.post("/auth/reset", json=reset_answer)
+
+    response = await client.post("/auth/reset", json=reset_answer)
+
+    assert get_error(response) == (409, "challenge_completed")
+
+
+async def test_reset_refuses_a_weak_password(client, reset_answer):
+    response = await client.post("/auth/reset", json=reset_answer | {"newPassword": "short-1"})
+
+    assert get_field_errors(response) == {"newPassword": "weak_password"}
+
+
+async def test_reset_refuses_an_account_that_a_concurrent_deletion_closes(
+    client, engine, customer, reset_answer
+):
+    async with open_session(engine) as session:
+        await close_account(session, customer.user_id)
+
+        response = await commit_when_blocking(
+            session, client.post("/auth/reset", json=reset_answer)
+        )
+
+    assert get_error(response) == (401, "account_deleted")
