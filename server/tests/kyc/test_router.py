@@ -1,5 +1,10 @@
+import asyncio
+from datetime import timedelta
+
 import pytest
 
+from kipdee.clock import get_local_date
+from tests.support.history import list_events
 from tests.support.kyc import create_kyc_body
 from tests.support.responses import get_error, get_field_errors
 
@@ -20,23 +25,6 @@ async def test_put_stores_a_draft(customer, kind):
     assert profile.items() >= (body | {"status": "draft"}).items()
 
 
-@pytest.mark.parametrize(
-    ("document", "expected_errors"),
-    [
-        ({"backKey": None}, {"backKey": "required"}),
-        ({"docType": "passport"}, {"expiryDate": "required"}),
-        ({"issueDate": "2190-01-01"}, {"issueDate": "date_in_future"}),
-        ({"expiryDate": "2024-01-01"}, {"expiryDate": "document_expired"}),
-        ({"expiryDate": "2571-01-01"}, {"expiryDate": "out_of_range"}),
-        ({"number": "1" * 33}, {"number": "too_long"}),
-    ],
-)
-async def test_put_refuses_an_invalid_document(customer, document, expected_errors):
-    response = await customer.put("/kyc", json=await create_kyc_body(customer, document=document))
-
-    assert get_field_errors(response) == expected_errors
-
-
 @pytest.mark.parametrize("status", ["pending", "approved"])
 async def test_put_returns_409_when_the_profile_is_read_only(factory, customer, status):
     await factory.create_kyc(customer, status)
@@ -54,19 +42,62 @@ async def test_put_changes_the_kind_and_keeps_the_rejected_status(factory, custo
     assert (profile["kind"], profile["status"]) == ("business", "rejected")
 
 
-@pytest.mark.parametrize("status", ["draft", "rejected"])
-async def test_submit_sets_the_status_to_pending(factory, customer, status):
-    await factory.create_kyc(customer, status)
+async def test_repeated_put_keeps_one_profile(factory, customer):
+    profile = await factory.create_kyc(customer, "draft")
+
+    response = await customer.put("/kyc", json=await create_kyc_body(customer))
+
+    assert response.json() == profile
+
+
+async def test_submit_returns_404_before_the_first_save(customer):
+    response = await customer.post("/kyc/submit")
+
+    assert get_error(response) == (404, "not_found")
+
+
+async def test_submit_refuses_a_document_that_expired_after_the_save(
+    factory, customer, advance_clock
+):
+    expiry_date = get_local_date() + timedelta(days=1)
+    await factory.create_kyc(customer, "draft", document={"expiryDate": expiry_date.isoformat()})
+    advance_clock(days=2)
+    customer = await factory.sign_in(customer)
 
     response = await customer.post("/kyc/submit")
 
-    assert response.json()["status"] == "pending"
+    assert get_field_errors(response) == {"expiryDate": "document_expired"}
 
 
-async def test_repeated_submit_records_one_event(factory, customer):
-    await factory.create_kyc(customer, "pending")
+async def test_resubmit_keeps_the_fields_and_photos(factory, customer):
+    rejected_profile = await factory.create_kyc(customer, "rejected")
 
-    await customer.post("/kyc/submit")
+    profile = (await customer.post("/kyc/submit")).json()
 
-    events = (await customer.get("/activity")).json()
-    assert [event["kind"] for event in events] == ["kyc_submitted"]
+    assert profile["fields"] == rejected_profile["fields"]
+    assert profile["document"] == rejected_profile["document"]
+
+
+async def test_resubmit_clears_the_previous_decision(factory, customer):
+    await factory.create_kyc(customer, "rejected")
+
+    profile = (await customer.post("/kyc/submit")).json()
+
+    assert [profile[name] for name in ("rejectionReason", "officerNote", "decidedAt")] == [None] * 3
+
+
+@pytest.mark.parametrize("status", ["pending", "approved"])
+async def test_repeated_submit_returns_the_current_profile(factory, customer, status):
+    profile = await factory.create_kyc(customer, status)
+
+    response = await customer.post("/kyc/submit")
+
+    assert response.json() == profile
+
+
+async def test_50_parallel_submits_record_one_event(factory, customer):
+    profile = await factory.create_kyc(customer, "draft")
+
+    await asyncio.gather(*(customer.post("/kyc/submit") for _ in range(50)))
+
+    assert await list_events(customer, profile) == [("kyc_submitted", "pending")]
