@@ -1,6 +1,8 @@
 import asyncio
 import json
 import signal
+import tempfile
+from pathlib import Path
 
 import click
 import uvicorn
@@ -8,6 +10,7 @@ from alembic import command
 from alembic.config import Config
 
 from dev.databases import check_server, create_database_if_missing, use_temporary_storage
+from dev.durability import find_lost_writes
 from dev.environment import ROOT_DIRECTORY, load_environment
 from dev.sample_data import seed_empty_database
 from kipdee.app import create_app
@@ -74,6 +77,18 @@ def check_migrations() -> None:
     """Run `alembic check` on a database built from the migrations."""
     with use_temporary_storage():
         command.check(Config(ALEMBIC_CONFIG_PATH))
+
+
+@main.command("check-durability")
+def check_durability() -> None:
+    """Kill the API 20 times under writing load, and fail if an acknowledged write is lost."""
+    log_path = Path(tempfile.mkdtemp(prefix="kipdee-durability-")) / "api.log"
+    click.echo(f"API log: {log_path}")
+    with use_temporary_storage():
+        lost_paths = asyncio.run(find_lost_writes(log_path))
+    if lost_paths:
+        raise click.ClickException(f"acknowledged writes are lost: {', '.join(lost_paths)}")
+    click.echo("Every acknowledged write is stored")
 
 
 @main.command("create-migration")

@@ -58,12 +58,17 @@ async def drop_database(name: str) -> None:
 
 @contextmanager
 def use_temporary_storage() -> Iterator[None]:
-    """Point the settings at a new, migrated database and media directory, and remove both after."""
+    """Point the settings at a new, migrated database and media directory, and remove both after.
+
+    The secrets are new too, so the production entry points accept these settings.
+    """
     name = f"kipdee_test_{secrets.token_hex(4)}"
     url = make_url(get_settings().database_url).set(database=name)
     with tempfile.TemporaryDirectory(prefix="kipdee-media-") as media_directory:
         override_setting("DATABASE_URL", url.render_as_string(hide_password=False))
         override_setting("MEDIA_DIRECTORY", media_directory)
+        override_setting("SECRET_KEY", secrets.token_hex(32))
+        override_setting("ENCRYPTION_KEY", secrets.token_hex(32))
         asyncio.run(create_database_if_missing())
         try:
             migrate_database()

@@ -28,7 +28,7 @@ DEFAULT_ENVIRONMENT = {
 def load_environment() -> None:
     load_dotenv(ROOT_DIRECTORY / ".env")
     for name, value in DEFAULT_ENVIRONMENT.items():
-        os.environ.setdefault(name, value)
+        os.environ[name] = os.environ.get(name) or value
     Path(os.environ["MEDIA_DIRECTORY"]).mkdir(parents=True, exist_ok=True)
 
 

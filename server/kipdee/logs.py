@@ -13,25 +13,23 @@ from structlog.typing import EventDict, Processor, WrappedLogger
 
 # These identify a cause: an SQLSTATE and its constraint, an errno, an SMTP reply code.
 SAFE_EXCEPTION_ATTRIBUTES = ("sqlstate", "constraint_name", "errno", "code")
+SHARED_PROCESSORS: list[Processor] = [
+    structlog.contextvars.merge_contextvars,
+    structlog.processors.add_log_level,
+    structlog.processors.TimeStamper(fmt="iso"),
+    structlog.processors.JSONRenderer(default=str),
+]
 
 
 def configure_logging() -> None:
-    shared_processors: list[Processor] = [
-        structlog.contextvars.merge_contextvars,
-        structlog.processors.add_log_level,
-        structlog.processors.TimeStamper(fmt="iso"),
-        structlog.processors.JSONRenderer(default=str),
-    ]
+    # The line of each request bypasses the slower `logging` module, which all others go through.
     structlog.configure(
-        processors=shared_processors,
+        processors=SHARED_PROCESSORS,
         logger_factory=structlog.WriteLoggerFactory(sys.stderr),
         cache_logger_on_first_use=True,
     )
-
     handler = logging.StreamHandler()
-    handler.setFormatter(
-        structlog.stdlib.ProcessorFormatter(processors=[describe_record, *shared_processors])
-    )
+    handler.setFormatter(create_formatter())
     logging.basicConfig(handlers=[handler], level=logging.WARNING, force=True)
     logging.captureWarnings(True)
     # Below WARNING, uvicorn logs client addresses and URLs with their query strings.
@@ -40,6 +38,10 @@ def configure_logging() -> None:
         uvicorn_logger.handlers.clear()
         uvicorn_logger.setLevel(logging.WARNING)
     logging.getLogger("uvicorn").propagate = True
+
+
+def create_formatter() -> logging.Formatter:
+    return structlog.stdlib.ProcessorFormatter(processors=[describe_record, *SHARED_PROCESSORS])
 
 
 def describe_record(logger: WrappedLogger, method_name: str, event: EventDict) -> EventDict:

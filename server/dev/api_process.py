@@ -1,0 +1,31 @@
+"""Runs the production entry point in a child process, on the current database."""
+
+import secrets
+import socket
+import subprocess
+import sys
+from collections.abc import Iterator
+from contextlib import contextmanager
+from pathlib import Path
+
+
+@contextmanager
+def run_api_process(log_path: Path) -> Iterator[str]:
+    """Yield the base URL, and end the process with SIGKILL on exit.
+
+    The socket listens before the process starts, so the first request waits for the start-up.
+    """
+    command = [sys.executable, "-m", "uvicorn", "kipdee.asgi:app"]
+    with socket.create_server(("127.0.0.1", 0)) as listener, log_path.open("a") as log_file:
+        host, port = listener.getsockname()
+        process = subprocess.Popen(
+            [*command, "--fd", str(listener.fileno())],
+            pass_fds=[listener.fileno()],
+            stdout=log_file,
+            stderr=log_file,
+        )
+    try:
+        yield f"http://{host}:{port}"
+    finally:
+        process.kill()
+        process.wait()
