@@ -7,6 +7,7 @@ from contextlib import asynccontextmanager
 
 from fastapi import APIRouter, FastAPI, Request
 
+from dev.console_sign_in import router as console_sign_in_router
 from dev.mailer import DeliveredMessage, LoggingMailer
 from kipdee.app import create_app
 from kipdee.errors import ServiceUnavailableError
@@ -36,6 +37,7 @@ async def lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 
 router = APIRouter(prefix="/dev", include_in_schema=False, lifespan=lifespan)
+router.include_router(console_sign_in_router)
 
 
 @router.get("/outbox")

@@ -1,0 +1,70 @@
+{% extends "layouts/console.html" %}
+{% import "macros/lists.html" as lists with context %}
+{% block title %}{{ _("Audit log") }}{% endblock %}
+{% block subheading %}{{ _("Who did what, newest first. Entries cannot be changed or deleted.") }}{% endblock %}
+
+{# The first word of an action names the kind of its record. #}
+{% set PATH_BY_ACTION_PREFIX = {
+  "application": "applications",
+  "collateral": "collateral",
+  "deletion": "deletion-requests",
+  "documents": "customers",
+  "kyc": "kyc",
+  "product": "products",
+  "staff": "staff",
+} %}
+
+{% macro filter_select(name, text) %}
+  <div class="field">
+    <label for="{{ name }}">{{ text }}</label>
+    <div class="control">
+      <select id="{{ name }}" name="{{ name }}">
+        <option value="">{{ _("All") }}</option>
+        {{ caller() }}
+      </select>
+    </div>
+  </div>
+{% endmacro %}
+
+{% block content %}
+<div class="card stack">
+  <form class="search">
+    {% call filter_select("staff_id", _("Staff member")) %}
+      {% for member in members.values() %}
+        <option value="{{ member.id }}" {% if member.id == filters.get("staff_id") %}selected{% endif %}>{{ member.name }}</option>
+      {% endfor %}
+    {% endcall %}
+    {% call filter_select("action", _("Action")) %}
+      {% for action in actions %}
+        <option value="{{ action }}" {% if action == filters.get("action") %}selected{% endif %}>{{ action|label }}</option>
+      {% endfor %}
+    {% endcall %}
+    <input type="hidden" name="record_id" value="{{ filters.get('record_id', '') }}">
+    <button class="button tone-primary">{{ _("Filter") }}</button>
+    {% if filters %}<a class="button" href="/console/audit-log">{{ _("Clear") }}</a>{% endif %}
+  </form>
+  {% if "record_id" in filters %}
+    {% call ui.banner("primary") %}{{ _("Showing only record %(id)s.", id=filters.record_id) }}{% endcall %}
+  {% endif %}
+  {% if page.items %}
+    {% call lists.table([_("Date"), _("Staff member"), _("Action"), _("Record")]) %}
+      {% for entry in page.items %}
+        <tr>
+          {{ lists.time_cell(entry.created_at) }}
+          <td>{{ members[entry.staff_id].name if entry.staff_id else _("Server command") }}</td>
+          <td><b>{{ entry.action|label }}</b></td>
+          <td>
+            {% if entry.record_id %}
+              {% set path = PATH_BY_ACTION_PREFIX[entry.action.split("_")[0]] %}
+              <a class="row-link" href="/console/{{ path }}/{{ entry.record_id }}">{{ entry.record_id.hex[:8] }}</a>
+            {% endif %}
+          </td>
+        </tr>
+      {% endfor %}
+    {% endcall %}
+    {{ lists.pagination(page) }}
+  {% else %}
+    {{ ui.empty_state("history", _("No entries"), _("Try another staff member or action.")) }}
+  {% endif %}
+</div>
+{% endblock %}
