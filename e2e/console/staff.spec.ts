@@ -1,0 +1,106 @@
+import { test as base, expect, type Page } from '@playwright/test';
+import {
+  clickButton,
+  clickLink,
+  expectConfirmation,
+  openConsole,
+} from '../support/console';
+import {
+  CHOSEN_PASSWORD,
+  completeFirstSignIn,
+  createStaffAccount,
+  submitCode,
+  submitPassword,
+} from './staffAccounts';
+
+const test = base.extend<{ adminPage: Page }>({
+  adminPage: async ({ browser }, provide) => {
+    const adminPage = await browser.newPage();
+    await openConsole(adminPage, 'admin');
+    await provide(adminPage);
+    await adminPage.close();
+  },
+});
+
+const getHeading = (page: Page) => page.getByRole('heading', { level: 1 });
+
+test('an enrolled officer signs in with a password and a TOTP code', async ({
+  page,
+  adminPage,
+}) => {
+  const account = await createStaffAccount(adminPage);
+  const totp = await completeFirstSignIn(page, account);
+  await clickButton(page, 'Sign out');
+  await expect(getHeading(page)).toHaveText('Sign in');
+
+  await submitPassword(page, { ...account, password: CHOSEN_PASSWORD });
+  // Enrolment used the current time step, and a code is single-use.
+  await submitCode(
+    page,
+    totp.generate({ timestamp: Date.now() + totp.period * 1000 }),
+  );
+
+  await expect(getHeading(page)).toHaveText('Overview');
+});
+
+test('deactivation signs an officer out at once', async ({
+  page,
+  adminPage,
+}) => {
+  const account = await createStaffAccount(adminPage);
+  await completeFirstSignIn(page, account);
+  await clickLink(adminPage, 'Back to staff');
+  await clickLink(adminPage, account.name);
+
+  await adminPage.getByLabel('Active').uncheck();
+  await clickButton(adminPage, 'Save');
+  await expectConfirmation(adminPage, 'Staff member updated');
+
+  await page.reload();
+  await expect(getHeading(page)).toHaveText('Sign in');
+});
+
+test('after a reset, the temporary password leads to a new enrolment', async ({
+  page,
+  adminPage,
+}) => {
+  const account = await createStaffAccount(adminPage);
+  await completeFirstSignIn(page, account);
+  await clickLink(adminPage, 'Back to staff');
+  await clickLink(adminPage, account.name);
+
+  await clickLink(adminPage, 'Reset password and authenticator');
+  await clickButton(adminPage, 'Reset');
+
+  const password = await adminPage.getByLabel('Temporary password').innerText();
+  await submitPassword(page, { ...account, password });
+  await expect(page.getByRole('img', { name: 'QR code' })).toBeVisible();
+});
+
+test('the last administrator cannot be deactivated', async ({ adminPage }) => {
+  await clickLink(adminPage, 'Staff');
+  await clickLink(adminPage, 'Vanh Sisoulath');
+
+  await adminPage.getByLabel('Active').uncheck();
+  await clickButton(adminPage, 'Save');
+
+  await expect(adminPage.getByRole('alert')).toContainText(
+    'This is the last administrator',
+  );
+});
+
+test('the audit log filters by staff member', async ({ page, adminPage }) => {
+  const account = await createStaffAccount(adminPage);
+  await completeFirstSignIn(page, account);
+  await clickLink(adminPage, 'Audit log');
+
+  await adminPage
+    .getByLabel('Staff member', { exact: true })
+    .selectOption({ label: account.name });
+  await clickButton(adminPage, 'Filter');
+
+  await expect(adminPage.locator('tbody tr')).toHaveText([
+    /Password changed/,
+    /Signed in/,
+  ]);
+});
