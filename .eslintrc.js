@@ -32,7 +32,8 @@ const NATIVE_LIBRARY_IMPORTS = {
 };
 
 const describeLayerImports = layer => ({
-  group: [`**/${layer}/**`],
+  // The generated schema has no imports, so every layer may use its enum values.
+  group: [`**/${layer}/**`, '!**/services/api', '!**/services/api/schema'],
   // Route params, API schemas and device interfaces are types that every layer may name.
   allowTypeImports: layer === 'navigation' || layer === 'services',
   message: `Imports point one way: ${LAYERS.join(' → ')}.`,
