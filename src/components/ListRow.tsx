@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../theme/dimensions';
+import AppText from './AppText';
+import Icon from './Icon';
+import Row from './layout/Row';
+import Touchable from './Touchable';
+
+// With less room than this for the title, `trailing` moves below it.
+const MIN_TITLE_WIDTH = 112;
+
+interface ListRowProps {
+  leading?: ReactNode;
+  title: string;
+  subtitle?: string;
+  trailing?: ReactNode;
+  isProminent?: boolean;
+  /** Makes the row a button with a chevron. */
+  onPress?(): void;
+}
+
+const ListRow = ({
+  leading,
+  title,
+  subtitle,
+  trailing,
+  isProminent,
+  onPress,
+}: ListRowProps) => {
+  const { fontScale } = useWindowDimensions();
+  const row = (
+    <Row style={styles.row}>
+      {leading}
+      <Row gap="sm" canWrap style={styles.content}>
+        <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+          <AppText variant={isProminent ? 'heading' : 'label'}>{title}</AppText>
+          {subtitle !== undefined && (
+            <AppText variant="caption" color="textSecondary">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        {trailing}
+      </Row>
+      {onPress && <Icon name="chevron-right" />}
+    </Row>
+  );
+  return onPress ? <Touchable onPress={onPress}>{row}</Touchable> : row;
+};
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: 10 },
+  content: { flex: 1, rowGap: spacing.xs },
+  text: { flexGrow: 1, flexShrink: 1 },
+});
+
+export default ListRow;

@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { radii, sizes, spacing } from '../theme/dimensions';
+import AppText from './AppText';
+import Touchable from './Touchable';
+
+export interface Option<Value extends string = string> {
+  value: Value;
+  label: string;
+}
+
+interface SegmentedControlProps<Value extends string> {
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+const SegmentedControl = <Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>) => {
+  const { colors } = useTheme();
+  return (
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.control, { backgroundColor: colors.surfaceMuted }]}
+    >
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[
+              styles.segment,
+              isSelected && { backgroundColor: colors.primary },
+            ]}
+          >
+            <AppText
+              variant="label"
+              align="center"
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+            >
+              {option.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  control: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: radii.control,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    minWidth: 64,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.control - 3,
+  },
+});
+
+export default SegmentedControl;

@@ -1,0 +1,21 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** Takes Android's back button from the navigator while the component is mounted. */
+export function useBackButton(onPress: () => void): void {
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(() => {
+    if (Platform.OS !== 'android') {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        handlePress();
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, []);
+}

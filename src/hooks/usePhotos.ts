@@ -1,0 +1,85 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import { useStore } from 'zustand';
+import type { PhotoSize } from '../services/api/media';
+import type { PhotoSource } from '../services/device/types';
+import { queryKeys } from '../services/queryKeys';
+import { isUploadPending } from '../stores/uploadQueue';
+import { useServices } from './useServices';
+
+export interface PhotoPickFailure {
+  source: PhotoSource;
+  status: 'denied' | 'failed';
+}
+
+export function usePhotoUri(photoId: string, size: PhotoSize) {
+  const { photos } = useServices();
+  return useQuery({
+    queryKey: queryKeys.getPhotoKey(photoId, size),
+    queryFn: () => photos.getPhotoUri(photoId, size),
+    staleTime: Infinity,
+    networkMode: 'always',
+    refetchOnReconnect: true,
+    // A file URI changes with each iOS app update.
+    meta: { isPersisted: false },
+  });
+}
+
+/** The combined upload state of `photoIds`. `fraction` is between 0 and 1. */
+export function useUploadStatus(photoIds: string[]) {
+  const { uploadQueue } = useServices();
+  const allUploads = useStore(uploadQueue.store, state => state.uploads);
+  const { activeFileName, fraction, failureCount } = useStore(
+    uploadQueue.progressStore,
+  );
+
+  const uploads = allUploads.filter(upload =>
+    photoIds.includes(upload.fileName),
+  );
+  const pendingUploads = uploads.filter(isUploadPending);
+  const isActive = pendingUploads.some(
+    upload => upload.fileName === activeFileName,
+  );
+  const remainingCount = pendingUploads.length - (isActive ? fraction : 0);
+  return {
+    isActive,
+    isPending: pendingUploads.length > 0,
+    isRetrying: failureCount > 0,
+    fraction: 1 - remainingCount / Math.max(uploads.length, 1),
+    refusalCode: uploads.find(upload => upload.refusalCode)?.refusalCode,
+  };
+}
+
+/** Picks up to `maxCount` photos and queues them for upload. */
+export function usePhotoPicker(
+  maxCount: number,
+  onPicked: (photoIds: string[]) => void,
+) {
+  const { device, uploadQueue } = useServices();
+  const [isPicking, setIsPicking] = useState(false);
+  const [failure, setFailure] = useState<PhotoPickFailure | null>(null);
+
+  async function pickPhotos(source: PhotoSource): Promise<void> {
+    Keyboard.dismiss();
+    setFailure(null);
+    setIsPicking(true);
+    const result = await device.photoPicker.pickPhotos(source, maxCount);
+    setIsPicking(false);
+    if (result.status === 'picked') {
+      uploadQueue.addPhotos(result.fileNames);
+      onPicked(result.fileNames);
+    } else if (result.status !== 'cancelled') {
+      setFailure({ source, status: result.status });
+    }
+  }
+
+  return {
+    isPicking,
+    failure,
+    pickPhotos,
+    dismissFailure: () => setFailure(null),
+  };
+}
+
+export type PhotoPickerState = ReturnType<typeof usePhotoPicker>;
