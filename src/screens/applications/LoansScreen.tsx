@@ -1,0 +1,89 @@
+import { useTranslation } from 'react-i18next';
+import Button from '../../components/Button';
+import Chip from '../../components/Chip';
+import IconButton from '../../components/IconButton';
+import HorizontalScroll from '../../components/layout/HorizontalScroll';
+import ListScreen from '../../components/layout/ListScreen';
+import PageTitle from '../../components/layout/PageTitle';
+import StateView from '../../components/states/StateView';
+import { useLoans } from '../../hooks/useApplications';
+import type { TabScreenProps } from '../../navigation/types';
+import { applicationStatusValues } from '../../services/api/schema';
+import { filterLoans, type LoanSummary } from '../../utils/loans';
+import LoanCard from './LoanCard';
+
+const FILTERS = [undefined, ...applicationStatusValues];
+
+const LoansScreen = ({ navigation, route }: TabScreenProps<'Loans'>) => {
+  const { t } = useTranslation();
+  const { query, loans } = useLoans();
+  const selectedStatus = route.params?.status;
+
+  const handleApply = () => navigation.navigate('Products');
+  const handleOpen = ({ id, status }: LoanSummary) =>
+    navigation.navigate(
+      status === 'draft' ? 'ApplicationForm' : 'ApplicationDetail',
+      { applicationId: id },
+    );
+
+  const filterChips = (
+    <HorizontalScroll role="radiogroup" aria-label={t('loans.filter')}>
+      {FILTERS.map(status => (
+        <Chip
+          key={status ?? 'all'}
+          label={`${status ? t(`status.${status}`) : t('loans.all')} ${filterLoans(loans, status).length}`}
+          isSelected={status === selectedStatus}
+          onPress={() => navigation.setParams({ status })}
+        />
+      ))}
+    </HorizontalScroll>
+  );
+
+  const emptyState =
+    loans.length === 0 ? (
+      <StateView
+        icon="file-document-outline"
+        title={t('loans.emptyTitle')}
+        message={t('loans.emptyMessage')}
+      >
+        <Button label={t('home.seeLoans')} onPress={handleApply} />
+      </StateView>
+    ) : (
+      <StateView
+        icon="filter-outline"
+        tone="neutral"
+        title={t('loans.noMatchTitle')}
+        message={t('loans.noMatchMessage')}
+      >
+        <Button
+          variant="secondary"
+          label={t('loans.showAll')}
+          onPress={() => navigation.setParams({ status: undefined })}
+        />
+      </StateView>
+    );
+
+  return (
+    <ListScreen
+      header={
+        <PageTitle title={t('tabs.Loans')}>
+          <IconButton
+            variant="primary"
+            icon="plus"
+            label={t('loans.apply')}
+            onPress={handleApply}
+          />
+        </PageTitle>
+      }
+      listHeader={loans.length > 0 && filterChips}
+      query={query}
+      items={filterLoans(loans, selectedStatus)}
+      renderItem={loan => (
+        <LoanCard loan={loan} onPress={() => handleOpen(loan)} />
+      )}
+      emptyState={emptyState}
+    />
+  );
+};
+
+export default LoansScreen;

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import AppText from '../../components/AppText';
+import Icon from '../../components/Icon';
+import Touchable from '../../components/Touchable';
+import { useTheme } from '../../hooks/useTheme';
+import {
+  collateralTypeValues,
+  type CollateralType,
+} from '../../services/api/schema';
+import { cardShadow, radii, spacing } from '../../theme/dimensions';
+import { COLLATERAL_ICONS } from '../../theme/symbols';
+
+interface CollateralTypeGridProps {
+  value: CollateralType;
+  onChange(type: CollateralType): void;
+}
+
+const CollateralTypeGrid = ({ value, onChange }: CollateralTypeGridProps) => {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View
+      role="radiogroup"
+      aria-label={t('collateral.type')}
+      style={styles.grid}
+    >
+      {collateralTypeValues.map(type => {
+        const isSelected = type === value;
+        const backgroundColor = isSelected
+          ? colors.primaryTint
+          : colors.surface;
+        const borderColor = isSelected ? colors.primary : colors.surface;
+        return (
+          <Touchable
+            key={type}
+            role="radio"
+            aria-checked={isSelected}
+            onPress={() => onChange(type)}
+            style={[
+              styles.tile,
+              fontScale > 1.1 && styles.wideTile,
+              { backgroundColor, borderColor },
+            ]}
+          >
+            <Icon
+              name={COLLATERAL_ICONS[type]}
+              size={26}
+              color={isSelected ? 'primary' : 'textSecondary'}
+            />
+            <AppText
+              variant="badge"
+              align="center"
+              color={isSelected ? 'primary' : 'text'}
+            >
+              {t(`enums.CollateralType.${type}`)}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  tile: {
+    flexGrow: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    paddingVertical: spacing.sm,
+    borderWidth: 2,
+    borderRadius: radii.control,
+    boxShadow: cardShadow,
+  },
+  wideTile: { minWidth: '45%' },
+});
+
+export default CollateralTypeGrid;
