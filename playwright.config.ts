@@ -36,5 +36,10 @@ export default defineConfig({
       url: `${API_URL}/health`,
       gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
     },
+    {
+      command: `vite build ${PREVIEW_OPTIONS} --logLevel error && vite preview ${PREVIEW_OPTIONS} --port ${PREVIEW_PORT}`,
+      url: PREVIEW_URL,
+      env: { PREVIEW_API_URL: API_URL },
+    },
   ],
 });

@@ -1,0 +1,33 @@
+import react from '@vitejs/plugin-react';
+import { defineConfig } from 'vite';
+
+const API_URL =
+  process.env.PREVIEW_API_URL ??
+  `http://${process.env.DEV_HOST ?? '127.0.0.1'}:8000`;
+// Libraries such as react-native-svg ship their browser renderer as `.web.js` files.
+const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
+// react-native-toast-message ships JSX in `.js` files.
+const moduleTypes = { '.js': 'jsx' } as const;
+
+export default defineConfig(({ mode }) => ({
+  plugins: [react()],
+  define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
+  resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
+  optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
+  build: { emptyOutDir: true, rolldownOptions: { moduleTypes } },
+  clearScreen: false,
+  server: {
+    host: '127.0.0.1',
+    port: 5173,
+    strictPort: true,
+    proxy: {
+      '/api': {
+        target: API_URL,
+        ws: true,
+        rewrite: path => path.replace(/^\/api/, ''),
+      },
+      '/console': API_URL,
+      '/dev/': API_URL,
+    },
+  },
+}));
