@@ -34,6 +34,7 @@ export function createRequestSender(
   });
 
   return async config => {
+    assertOnline();
     try {
       const { status, data } = await client.request(config);
       if (status !== 204 && typeof data === 'string') {
