@@ -15,6 +15,14 @@ from tests.support.factory import Factory
 settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None, database=None)
 settings.load_profile("seeded")
 
+# One round trip. DELETE is faster than TRUNCATE, but a trigger refuses it on audit entries.
+EMPTY_TABLES = text(f"""
+    DO $$ BEGIN
+        IF EXISTS (SELECT FROM audit_entries) THEN TRUNCATE audit_entries; END IF;
+        {" ".join(f"{table.delete()};" for table in reversed(Base.metadata.sorted_tables))}
+    END $$
+""")
+
 
 @pytest.fixture(scope="session", autouse=True)
 def temporary_storage():
@@ -34,10 +42,7 @@ async def app(temporary_storage):
 async def engine(app):
     """The app's engine, on empty tables."""
     async with app.state.engine.begin() as connection:
-        # A trigger refuses DELETE on this table's rows.
-        await connection.execute(text("TRUNCATE audit_entries"))
-        for table in reversed(Base.metadata.sorted_tables):
-            await connection.execute(table.delete())
+        await connection.execute(EMPTY_TABLES)
     return app.state.engine
 
 

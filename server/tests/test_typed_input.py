@@ -65,7 +65,9 @@ def test_normalize_document_number_ignores_separators_case_and_script(text):
 
 
 @given(
-    number=st.from_regex(r"20[0-9]{8}|30[0-9]{7}", fullmatch=True),
+    number=st.one_of(
+        st.integers(20_0000_0000, 20_9999_9999), st.integers(30_000_0000, 30_999_9999)
+    ).map(str),
     prefix=st.sampled_from(["", "0", "+856", "856", "00856", "+856 0"]),
     separator=st.sampled_from(["", " ", "-", ".", "\u00a0"]),
 )

@@ -1,10 +1,23 @@
 import pytest
 
+from kipdee.database import open_session
+from kipdee.kyc.models import KycKind, KycProfile, KycStatus
+
 
 @pytest.fixture
-def customer(approved_customer):
-    """Applying needs approved KYC, so here `customer` has it."""
-    return approved_customer
+async def customer(customer, engine):
+    """A customer who may apply. Applications read only the status of the KYC profile."""
+    profile = KycProfile(
+        user_id=customer.user_id,
+        kind=KycKind.INDIVIDUAL,
+        status=KycStatus.APPROVED,
+        fields={},
+        display_name="",
+        search_text="",
+    )
+    async with open_session(engine) as session:
+        session.add(profile)
+    return customer
 
 
 @pytest.fixture
