@@ -1,6 +1,5 @@
 """Runs the production entry point in a child process, on the current database."""
 
-import secrets
 import socket
 import subprocess
 import sys
@@ -17,6 +16,8 @@ def run_api_process(log_path: Path) -> Iterator[str]:
     """
     command = [sys.executable, "-m", "uvicorn", "kipdee.asgi:app"]
     with socket.create_server(("127.0.0.1", 0)) as listener, log_path.open("a") as log_file:
+        # uvicorn does not disable Nagle's algorithm on an inherited socket.
+        listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)
         host, port = listener.getsockname()
         process = subprocess.Popen(
             [*command, "--fd", str(listener.fileno())],

@@ -10,10 +10,10 @@ from kipdee.clock import get_current_time
 from kipdee.database import open_session
 from kipdee.rate_limits.models import RateLimitCounter
 from kipdee.staff.models import StaffSession
+from kipdee.staff.sessions import IDLE_TIMEOUT
 
 # Resend renews a challenge whose code has expired, so the row outlives the code.
 CHALLENGE_RETENTION = timedelta(days=1)
-STAFF_SESSION_RETENTION = timedelta(days=1)
 
 
 async def delete_expired_rows(engine: AsyncEngine) -> None:
@@ -21,7 +21,7 @@ async def delete_expired_rows(engine: AsyncEngine) -> None:
     for primary_key, is_expired in (
         (Challenge.id, Challenge.expires_at <= now - CHALLENGE_RETENTION),
         (AuthSession.id, AuthSession.expires_at <= now),
-        (StaffSession.token_hash, StaffSession.last_seen_at <= now - STAFF_SESSION_RETENTION),
+        (StaffSession.token_hash, StaffSession.last_seen_at <= now - IDLE_TIMEOUT),
         (RateLimitCounter.key_hash, RateLimitCounter.expires_at <= now),
     ):
         # SKIP LOCKED rules out a deadlock with a request that locks several of these rows.

@@ -3,8 +3,9 @@ from contextlib import asynccontextmanager
 from typing import Annotated, TypeVar
 
 from fastapi import Depends, Request
-from sqlalchemy import URL, Select, exc, make_url
+from sqlalchemy import URL, Select, event, exc, make_url
 from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession, create_async_engine
+from sqlalchemy.pool import ConnectionPoolEntry
 
 from kipdee.errors import DomainError, ServiceUnavailableError
 from kipdee.settings import get_settings
@@ -30,7 +31,7 @@ def get_database_url() -> URL:
 
 
 def create_database_engine(query_timeout_seconds: float | None = None) -> AsyncEngine:
-    return create_async_engine(
+    engine = create_async_engine(
         get_database_url(),
         pool_size=POOL_SIZE,
         max_overflow=0,
@@ -41,6 +42,15 @@ def create_database_engine(query_timeout_seconds: float | None = None) -> AsyncE
         },
         hide_parameters=True,
     )
+    event.listen(engine.sync_engine, "checkout", discard_closed_connection, named=True)
+    return engine
+
+
+def discard_closed_connection(connection_record: ConnectionPoolEntry, **arguments: object) -> None:
+    """Make the pool replace a connection that the server closed, without a ping's round trip."""
+    driver_connection = connection_record.driver_connection
+    if driver_connection is None or driver_connection.is_closed():
+        raise exc.DisconnectionError
 
 
 def is_storage_outage(error: Exception) -> bool:

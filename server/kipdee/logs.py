@@ -47,7 +47,7 @@ def create_formatter() -> logging.Formatter:
 def describe_record(logger: WrappedLogger, method_name: str, event: EventDict) -> EventDict:
     """Replace a record of the `logging` module with its safe fields."""
     record: logging.LogRecord = event["_record"]
-    error = record.exc_info[1] if record.exc_info else None
+    error = event["exc_info"][1] if "exc_info" in event else None
     # A library quotes an exception in the arguments (Celery) or after the first line (asyncio).
     is_library_error = error is not None and not record.name.startswith("kipdee.")
     message = str(record.msg) if is_library_error else event["event"]

@@ -44,6 +44,7 @@ def create_celery_app(settings: WorkerSettings) -> Celery:
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
         },
         task_time_limit=TASK_TIME_LIMIT_SECONDS,
+        worker_cancel_long_running_tasks_on_connection_loss=True,
         worker_enable_remote_control=False,
     )
 

@@ -2,14 +2,12 @@ import asyncio
 import logging
 import uuid
 from collections.abc import AsyncIterator, Iterator
-from contextlib import asynccontextmanager, contextmanager
+from contextlib import asynccontextmanager, contextmanager, suppress
 
 import asyncpg
-from sqlalchemy import NullPool
 from sqlalchemy.exc import DBAPIError
-from sqlalchemy.ext.asyncio import create_async_engine
 
-from kipdee.database import CONNECTION_TIMEOUT_SECONDS, get_database_url
+from kipdee.database import CONNECTION_TIMEOUT_SECONDS, create_database_engine
 from kipdee.live_updates.notifications import CHANNEL, Notification
 
 PING_INTERVAL_SECONDS = 2
@@ -41,24 +39,31 @@ class NotificationListener:
                 del self._queues_by_user_id[user_id]
 
     async def listen_forever(self) -> None:
-        engine = create_async_engine(get_database_url(), poolclass=NullPool)
+        engine = create_database_engine(query_timeout_seconds=CONNECTION_TIMEOUT_SECONDS)
         while True:
             try:
                 async with engine.connect() as connection:
                     driver_connection = (await connection.get_raw_connection()).driver_connection
                     assert driver_connection is not None, "an open connection has a driver"
-                    await self._listen_until_disconnected(driver_connection)
+                    try:
+                        await self._listen_until_disconnected(driver_connection)
+                    finally:
+                        await connection.invalidate()
             except (OSError, DBAPIError, asyncpg.PostgresError, asyncpg.InterfaceError) as error:
                 logger.warning("LISTEN connection failed with %s", type(error).__name__)
             self._disconnect_subscribers()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
     async def _listen_until_disconnected(self, connection: asyncpg.Connection) -> None:
+        is_closed = asyncio.Event()
+        connection.add_termination_listener(lambda connection: is_closed.set())
         await connection.add_listener(CHANNEL, self._route_notification)
         self.is_listening.set()
         while True:
-            await asyncio.sleep(PING_INTERVAL_SECONDS)
-            await connection.execute("SELECT 1", timeout=CONNECTION_TIMEOUT_SECONDS)
+            with suppress(TimeoutError):
+                await asyncio.wait_for(is_closed.wait(), PING_INTERVAL_SECONDS)
+            # Raises when the connection is closed, and when it has gone silent.
+            await connection.execute("SELECT 1")
 
     def _route_notification(
         self, connection: object, process_id: int, channel: str, payload: object, /
