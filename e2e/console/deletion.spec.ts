@@ -56,9 +56,9 @@ test('an undecided application blocks the request', async ({ page }) => {
 
   await openFirstMatch(page, 'deletion-requests', customer.phone);
 
-  await expect(page.getByText('open applications first')).toContainText(
-    reference,
-  );
+  await expect(
+    page.getByRole('region', { name: 'Complete the request' }),
+  ).toContainText(reference);
   await expect(page.getByRole('button', { name: 'Erase data' })).toBeHidden();
 });
 

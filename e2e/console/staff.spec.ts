@@ -52,9 +52,9 @@ test('deactivation signs an officer out at once', async ({
   await clickLink(adminPage, 'Back to staff');
   await clickLink(adminPage, account.name);
 
-  await adminPage.getByLabel('Active').uncheck();
-  await clickButton(adminPage, 'Save');
-  await expectConfirmation(adminPage, 'Staff member updated');
+  await clickLink(adminPage, 'Deactivate account');
+  await clickButton(adminPage, 'Deactivate account');
+  await expectConfirmation(adminPage, 'Staff member deactivated');
 
   await page.reload();
   await expect(getHeading(page)).toHaveText('Sign in');
@@ -81,8 +81,8 @@ test('the last administrator cannot be deactivated', async ({ adminPage }) => {
   await clickLink(adminPage, 'Staff');
   await clickLink(adminPage, 'Vanh Sisoulath');
 
-  await adminPage.getByLabel('Active').uncheck();
-  await clickButton(adminPage, 'Save');
+  await clickLink(adminPage, 'Deactivate account');
+  await clickButton(adminPage, 'Deactivate account');
 
   await expect(adminPage.getByRole('alert')).toContainText(
     'This is the last administrator',

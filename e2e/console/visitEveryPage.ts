@@ -101,6 +101,8 @@ async function arrangePages(page: Page): Promise<Record<string, string>> {
     'staff-new': '/console/staff/new',
     'staff-member': staffUrl,
     'staff-reset': `${staffUrl}/reset`,
+    'staff-deactivate': `${staffUrl}/deactivate`,
+    'staff-reactivate': `${staffUrl}/reactivate`,
     'audit-log': '/console/audit-log',
     password: '/console/password',
     'not-found': '/console/missing',

@@ -48,7 +48,8 @@ def render_error(
 
 
 async def redirect_to_sign_in(request: Request, error: SignInRequiredError) -> Response:
-    if request.method != "GET":
+    # Every other form posts to the URL of its own page, so `next` can reopen it.
+    if request.url.path == "/console/sign-out":
         return redirect_to("/console/sign-in")
     next_url = request.url.replace(scheme="", netloc="")
     return redirect_to(f"/console/sign-in?{urlencode({'next': next_url})}")

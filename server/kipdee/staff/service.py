@@ -37,7 +37,6 @@ class StaffFields:
     name: str
     email: str
     role: StaffRole
-    is_active: bool = True
 
 
 @dataclass(frozen=True)
@@ -59,19 +58,26 @@ async def create_staff(
 async def update_staff(
     session: AsyncSession, admin_id: uuid.UUID, staff_id: uuid.UUID, fields: StaffFields
 ) -> None:
-    if fields.role is not StaffRole.ADMIN or not fields.is_active:
+    if fields.role is not StaffRole.ADMIN:
         await check_not_last_admin(session, staff_id)
     staff = await get_staff(session, staff_id, lock=True)
-    if fields.is_active == staff.is_active:
-        action = AuditAction.STAFF_UPDATED
-    elif fields.is_active:
-        action = AuditAction.STAFF_REACTIVATED
-    else:
-        action = AuditAction.STAFF_DEACTIVATED
-        await revoke_staff_sessions(session, staff_id)
     staff.assign_values(asdict(fields))
     await save_staff(session, staff)
-    record_audit_entry(session, admin_id, action, staff_id)
+    record_audit_entry(session, admin_id, AuditAction.STAFF_UPDATED, staff_id)
+
+
+async def deactivate_staff(session: AsyncSession, admin_id: uuid.UUID, staff_id: uuid.UUID) -> None:
+    await check_not_last_admin(session, staff_id)
+    staff = await get_staff(session, staff_id, lock=True)
+    staff.is_active = False
+    await revoke_staff_sessions(session, staff_id)
+    record_audit_entry(session, admin_id, AuditAction.STAFF_DEACTIVATED, staff_id)
+
+
+async def reactivate_staff(session: AsyncSession, admin_id: uuid.UUID, staff_id: uuid.UUID) -> None:
+    staff = await get_staff(session, staff_id, lock=True)
+    staff.is_active = True
+    record_audit_entry(session, admin_id, AuditAction.STAFF_REACTIVATED, staff_id)
 
 
 async def reset_credentials(

@@ -1,5 +1,3 @@
-from wtforms import BooleanField
-
 from kipdee.console.forms.base import ConsoleForm
 from kipdee.console.forms.fields import EmailField, EnumField, TextField
 from kipdee.console.i18n import N_
@@ -15,7 +13,3 @@ class StaffForm(ConsoleForm):
         default=StaffRole.OFFICER,
         description=N_("Administrators also manage products, staff and deletion requests."),
     )
-
-
-class StaffUpdateForm(StaffForm):
-    is_active = BooleanField(N_("Active: can sign in"))

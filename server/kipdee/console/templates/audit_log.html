@@ -3,15 +3,15 @@
 {% block title %}{{ _("Audit log") }}{% endblock %}
 {% block subheading %}{{ _("Who did what, newest first. Entries cannot be changed or deleted.") }}{% endblock %}
 
-{# The first word of an action names the kind of its record. #}
-{% set PATH_BY_ACTION_PREFIX = {
-  "application": "applications",
-  "collateral": "collateral",
-  "deletion": "deletion-requests",
-  "documents": "customers",
-  "kyc": "kyc",
-  "product": "products",
-  "staff": "staff",
+{# The first word of an action names the kind of its record, as a path and a name. #}
+{% set RECORD_KINDS = {
+  "application": ("applications", _("Application")),
+  "collateral": ("collateral", _("Collateral")),
+  "deletion": ("deletion-requests", _("Deletion request")),
+  "documents": ("customers", _("Customer")),
+  "kyc": ("kyc", _("Identity check")),
+  "product": ("products", _("Product")),
+  "staff": ("staff", _("Staff member")),
 } %}
 
 {% macro filter_select(name, text) %}
@@ -55,8 +55,8 @@
           <td><b>{{ entry.action|label }}</b></td>
           <td>
             {% if entry.record_id %}
-              {% set path = PATH_BY_ACTION_PREFIX[entry.action.split("_")[0]] %}
-              <a class="row-link" href="/console/{{ path }}/{{ entry.record_id }}">{{ entry.record_id.hex[:8] }}</a>
+              {% set path, kind_name = RECORD_KINDS[entry.action.split("_")[0]] %}
+              <a class="row-link" href="/console/{{ path }}/{{ entry.record_id }}">{{ kind_name }} {{ entry.record_id.hex[:8] }}</a>
             {% endif %}
           </td>
         </tr>

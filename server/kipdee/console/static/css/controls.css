@@ -61,6 +61,15 @@ form[aria-busy] .button {
   flex: auto;
 }
 
+/* Keeps the buttons on screen in a short window. */
+.actions.sticky {
+  position: sticky;
+  bottom: 0;
+  margin-block: -8px;
+  padding-block: 8px;
+  background: var(--surface);
+}
+
 .segments {
   display: flex;
   flex-wrap: wrap;
@@ -71,7 +80,7 @@ form[aria-busy] .button {
 
 .segments button {
   min-height: 38px;
-  padding: 0 26px;
+  padding: 0 20px;
   border-radius: 9px;
   color: var(--text-secondary);
   font-weight: 600;

@@ -3,7 +3,7 @@
 .photo-viewport {
   --zoom: 1;
   --rotation: 0deg;
-  aspect-ratio: 3 / 2;
+  aspect-ratio: 4 / 3;
   max-height: 70vh;
   width: 100%;
   overflow: auto;

@@ -73,6 +73,11 @@
   margin: 0;
 }
 
+/* Lao letters are smaller than Latin ones at the same font size. */
+html:lang(lo) {
+  font-size: 107%;
+}
+
 body {
   background: var(--background);
   color: var(--text);

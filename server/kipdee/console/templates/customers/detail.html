@@ -29,7 +29,13 @@
         <ol class="timeline">
           {% for event in events %}
             {% call ui.timeline_entry(event.created_at) %}
-              <b>{{ event.kind|label }}</b> · {{ event.status|label }}
+              <div class="row">
+                <b>{{ event.kind|label }}</b>
+                {% for application in applications if application.id == event.ref_id %}
+                  {{ records.application_link(application) }}
+                {% endfor %}
+                {{ ui.status_badge(event.status) }}
+              </div>
             {% endcall %}
           {% endfor %}
         </ol>

@@ -32,14 +32,6 @@
   {% endcall %}
   {{ kept_records() }}
 {% else %}
-  {% if plan.undecided_applications %}
-    {% call ui.banner("warning") %}
-      {{ _("Decide this customer’s open applications first.") }}
-      {% for application in plan.undecided_applications %}
-        {{ records.application_link(application) }}
-      {% endfor %}
-    {% endcall %}
-  {% endif %}
   <div class="columns">
     <div class="stack">
       {% call ui.card(_("What is erased")) %}
@@ -53,7 +45,14 @@
       {% endcall %}
       {{ kept_records() }}
     </div>
-    {% if not plan.undecided_applications %}
+    {% if plan.undecided_applications %}
+      {% call ui.card(_("Complete the request")) %}
+        {% call ui.banner("warning") %}{{ _("Decide this customer’s open applications first.") }}{% endcall %}
+        {% for application in plan.undecided_applications %}
+          <div class="row spread">{{ records.application_link(application) }}{{ ui.status_badge(application.status) }}</div>
+        {% endfor %}
+      {% endcall %}
+    {% else %}
       {% call ui.card(_("Complete the request")) %}
         <p class="muted">{{ _("The account closes, the customer gets a confirmation, and the phone number or email can register again.") }}</p>
         {% call forms.post_form() %}

@@ -4,6 +4,8 @@
 {% block title %}{{ _("Identity check") }}{% endblock %}
 {% block heading %}{{ profile.display_name }}{% endblock %}
 
+{% block flash_suffix %}{{ _("This is the next customer in the queue.") }}{% endblock %}
+
 {% block subheading %}
 {% set submission_count = profile.timeline|selectattr("status", "eq", "pending")|list|length %}
 {{ profile.kind|label }} · {{ _("submitted %(time)s", time=profile.submitted_at|time) }}
@@ -50,7 +52,7 @@
           {{ forms.version_field(form, profile) }}
           {{ forms.field(form.reason) }}
           {{ forms.field(form.note) }}
-          <div class="actions">
+          <div class="actions sticky">
             <button class="button tone-danger" name="action" value="reject">{{ _("Reject") }}</button>
             <button class="button filled" name="action" value="approve">{{ _("Approve and open next") }}</button>
           </div>

@@ -47,7 +47,9 @@
       <div class="row">{% block header_actions %}{% endblock %}</div>
     </div>
     {% if flash_message %}
-      {% call ui.banner("success", role="status") %}{{ _(flash_message) }}{% endcall %}
+      {% call ui.banner("success", role="status") %}
+        {{ _(flash_message) }}. {% block flash_suffix %}{% endblock %}
+      {% endcall %}
     {% endif %}
     {% include "layouts/form_errors.html" %}
     {% block content %}{% endblock %}

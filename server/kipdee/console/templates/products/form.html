@@ -5,6 +5,9 @@
 
 {% block content %}
 <script type="module" src="/static/js/store-warning.js"></script>
+{% if form.status_code == 409 %}
+  <p><a href="{{ request.url.path }}" target="_blank">{{ _("Open the saved product in a new tab") }}</a></p>
+{% endif %}
 {% call forms.post_form() %}
   {% if product %}{{ forms.version_field(form, product) }}{% endif %}
   <div class="columns equal">

@@ -6,6 +6,8 @@
 {{ _("Changes take effect at once.") if member else _("You get a temporary password to give to them.") }}
 {% endblock %}
 
+{% block header_actions %}{% if member %}{{ ui.active_badge(member.is_active) }}{% endif %}{% endblock %}
+
 {% block content %}
 <div class="columns equal">
   <div class="card">
@@ -13,17 +15,24 @@
       {{ forms.field(form.name) }}
       {{ forms.field(form.email) }}
       {{ forms.field(form.role) }}
-      {% if member %}{{ forms.checkbox(form.is_active) }}{% endif %}
       <div class="actions">
         <a class="button" href="/console/staff">{{ _("Cancel") }}</a>
         <button class="button filled">{{ _("Save") }}</button>
       </div>
     {% endcall %}
   </div>
-  {% if member and member.id != staff.id %}
-    {% call ui.card(_("Lost password or phone")) %}
-      <p class="muted">{{ _("You get a temporary password to give to them.") }}</p>
-      <a class="button tone-danger" href="/console/staff/{{ member.id }}/reset">{{ _("Reset password and authenticator") }}</a>
+  {% if member %}
+    {% set url = "/console/staff/" ~ member.id %}
+    {% call ui.card(_("Access")) %}
+      <a class="button" href="/console/audit-log?staff_id={{ member.id }}">{{ _("See their audit log") }}</a>
+      {% if member.id != staff.id %}
+        <a class="button" href="{{ url }}/reset">{{ _("Reset password and authenticator") }}</a>
+      {% endif %}
+      {% if member.is_active %}
+        <a class="button tone-danger" href="{{ url }}/deactivate">{{ _("Deactivate account") }}</a>
+      {% else %}
+        <a class="button tone-primary" href="{{ url }}/reactivate">{{ _("Reactivate account") }}</a>
+      {% endif %}
     {% endcall %}
   {% endif %}
 </div>
