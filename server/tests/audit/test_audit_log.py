@@ -1,0 +1,103 @@
+import uuid
+
+import pytest
+from sqlalchemy import delete, select, update
+from sqlalchemy.exc import DBAPIError
+
+from kipdee.audit.models import AuditAction, AuditEntry
+from kipdee.audit.service import record_audit_entry
+from kipdee.database import open_session
+from kipdee.staff.models import StaffRole
+from tests.support.console import create_signed_in_client, list_row_links
+
+
+@pytest.fixture
+async def admin(app, factory):
+    return await create_signed_in_client(app, await factory.create_staff(StaffRole.ADMIN))
+
+
+async def list_entries(engine, staff):
+    statement = select(AuditEntry.action, AuditEntry.record_id).filter_by(staff_id=staff.id)
+    async with open_session(engine) as session:
+        return list(await session.execute(statement.order_by(AuditEntry.id)))
+
+
+@pytest.mark.parametrize("section", ["kyc", "collateral", "customers", "photos"])
+async def test_reading_a_customers_documents_is_audited(factory, engine, customer, admin, section):
+    profile = await factory.create_kyc(customer, "pending")
+    record_ids = {
+        "kyc": profile["id"],
+        "collateral": (await factory.create_collateral(customer))["id"],
+        "customers": customer.user_id,
+        "photos": profile["document"]["frontKey"],
+    }
+
+    await admin.get(f"/{section}/{record_ids[section]}")
+
+    assert await list_entries(engine, admin.staff) == [("documents_viewed", customer.user_id)]
+
+
+async def test_comparison_is_audited_for_each_customer(
+    factory, engine, customer, approved_customer, admin
+):
+    profile = await factory.create_kyc(customer, "pending")
+
+    await admin.get(f"/kyc/{profile['id']}/compare")
+
+    assert await list_entries(engine, admin.staff) == [
+        ("documents_viewed", customer.user_id),
+        ("documents_viewed", approved_customer.user_id),
+    ]
+
+
+async def test_export_is_audited(engine, admin):
+    await admin.get("/applications/export")
+
+    assert await list_entries(engine, admin.staff) == [("applications_exported", None)]
+
+
+@pytest.mark.parametrize(
+    ("suffix", "expected_action"),
+    [
+        ("", "staff_updated"),
+        ("/deactivate", "staff_deactivated"),
+        ("/reactivate", "staff_reactivated"),
+        ("/reset", "staff_credentials_reset"),
+    ],
+)
+async def test_staff_change_is_audited(factory, engine, admin, suffix, expected_action):
+    member = await factory.create_staff()
+
+    await admin.submit_form(f"/staff/{member.id}{suffix}", name="Noy", email=member.email)
+
+    assert await list_entries(engine, admin.staff) == [(expected_action, member.id)]
+
+
+@pytest.mark.parametrize(
+    "statement", [delete(AuditEntry), update(AuditEntry).values(staff_id=None)]
+)
+async def test_database_refuses_to_change_an_entry(engine, approved_customer, statement):
+    with pytest.raises(DBAPIError, match="append-only"):
+        async with open_session(engine) as session:
+            await session.execute(statement)
+
+
+async def test_log_filters_by_record(customer, approved_customer, factory, admin):
+    await factory.create_kyc(customer)
+    await admin.get(f"/customers/{customer.user_id}")
+    await admin.get(f"/customers/{approved_customer.user_id}")
+
+    response = await admin.get("/audit-log", params={"record_id": str(customer.user_id)})
+
+    assert list_row_links(response) == [f"Customer {customer.user_id.hex[:8]}"]
+
+
+async def test_log_links_the_record_of_every_action(engine, admin):
+    actions = set(AuditAction) - {AuditAction.APPLICATIONS_EXPORTED}
+    async with open_session(engine) as session:
+        for action in actions:
+            record_audit_entry(session, None, action, uuid.uuid4())
+
+    response = await admin.get("/audit-log")
+
+    assert len(list_row_links(response)) == len(actions)

@@ -1,0 +1,59 @@
+import asyncio
+import re
+
+import pytest
+from click.testing import CliRunner
+
+from kipdee.cli import main
+from kipdee.passwords import verify_password
+from kipdee.staff.queries import find_staff
+from tests.support.transactions import call_in_transaction
+
+
+async def run_command(*arguments):
+    # A command starts its own event loop, so it needs another thread.
+    return await asyncio.to_thread(CliRunner().invoke, main, arguments, catch_exceptions=False)
+
+
+def get_printed_password(result):
+    return re.search(r"Temporary password: (\S+)", result.output)[1]
+
+
+async def test_create_admin_stores_an_admin_with_the_printed_password(engine):
+    result = await run_command("create-admin", "--email", "Vanh@Example.com", "--name", "Vanh")
+
+    staff = await call_in_transaction(engine, find_staff, "vanh@example.com")
+    assert (staff.role, staff.is_password_temporary) == ("admin", True)
+    assert await verify_password(get_printed_password(result), staff.hashed_password)
+
+
+async def test_create_admin_refuses_an_existing_email(factory):
+    staff = await factory.create_staff()
+
+    result = await run_command("create-admin", "--email", staff.email, "--name", "Vanh")
+
+    assert (result.exit_code, result.output) == (1, "Error: another staff member has this email\n")
+
+
+@pytest.mark.parametrize(("email", "name"), [("vanh", "Vanh"), ("vanh@example.com", " ")])
+async def test_create_admin_refuses_an_invalid_option(email, name):
+    result = await run_command("create-admin", "--email", email, "--name", name)
+
+    assert result.exit_code == 2
+
+
+async def test_reset_replaces_the_password_and_requires_enrolment(factory, engine):
+    email = (await factory.create_staff()).email
+
+    result = await run_command("reset-staff-credentials", "--email", email)
+
+    staff = await call_in_transaction(engine, find_staff, email)
+    assert staff.last_totp_step is None
+    assert await verify_password(get_printed_password(result), staff.hashed_password)
+
+
+async def test_reset_refuses_an_unknown_email(engine):
+    result = await run_command("reset-staff-credentials", "--email", "nobody@example.com")
+
+    assert result.exit_code == 1
+    assert "does not exist" in result.output
