@@ -76,7 +76,7 @@ export const tourCollateral: Tour = async (app, visitScreen) => {
   await app.getRow(flows.LAND_DESCRIPTION).click();
   await visitScreen('locked', 'collateral.copy');
   await app.pressButton('common.back');
-  await app.pressRow('status.verified');
+  await app.getRow('Motorbike').click();
   await visitScreen('detail', 'collateral.nextSteps.verified');
   await app.pressButton('common.edit');
   await visitScreen('edit', 'collateral.editWarning');

@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '../theme/dimensions';
 import AppText from './AppText';
 import Icon from './Icon';
 import Row from './layout/Row';
 import Touchable from './Touchable';
 
-// With less room than this for the title, `trailing` moves below it.
-const MIN_TITLE_WIDTH = 112;
-
 interface ListRowProps {
   leading?: ReactNode;
   title: string;
   subtitle?: string;
+  /** Moves below the text when both do not fit on one line. */
   trailing?: ReactNode;
   isProminent?: boolean;
   /** Makes the row a button with a chevron. */
@@ -27,12 +25,11 @@ const ListRow = ({
   isProminent,
   onPress,
 }: ListRowProps) => {
-  const { fontScale } = useWindowDimensions();
   const row = (
     <Row style={styles.row}>
       {leading}
       <Row gap="sm" canWrap style={styles.content}>
-        <View style={[styles.text, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
+        <View style={styles.text}>
           <AppText variant={isProminent ? 'heading' : 'label'}>{title}</AppText>
           {subtitle !== undefined && (
             <AppText variant="caption" color="textSecondary">

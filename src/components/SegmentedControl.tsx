@@ -23,6 +23,8 @@ const SegmentedControl = <Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>) => {
   const { colors } = useTheme();
+  // Until one is chosen, every segment is raised, so that it looks pressable.
+  const isEmpty = options.every(option => option.value !== value);
   return (
     <View
       role="radiogroup"
@@ -39,6 +41,7 @@ const SegmentedControl = <Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              isEmpty && { backgroundColor: colors.surface },
               isSelected && { backgroundColor: colors.primary },
             ]}
           >
@@ -60,6 +63,7 @@ const styles = StyleSheet.create({
   control: {
     flexDirection: 'row',
     flexWrap: 'wrap',
+    gap: 3,
     padding: 3,
     borderRadius: radii.control,
   },

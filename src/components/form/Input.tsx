@@ -65,7 +65,7 @@ const Input = ({
           props.multiline && [styles.multiline, { lineHeight }],
         ]}
       />
-      {isInvalid && !suffix && (
+      {isInvalid && !suffix && !unit && (
         <Icon name="alert-circle" size={20} color="danger" />
       )}
       {unit !== undefined && (

@@ -1,11 +1,17 @@
+import type { Ref } from 'react';
 import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
 import { spacing } from '../../theme/dimensions';
 
+interface HorizontalScrollProps extends ScrollViewProps {
+  ref?: Ref<ScrollView>;
+}
+
 /** A row that scrolls from one edge of the screen to the other. */
-const HorizontalScroll = (props: ScrollViewProps) => (
+const HorizontalScroll = (props: HorizontalScrollProps) => (
   <ScrollView
     {...props}
     horizontal
+    keyboardShouldPersistTaps="handled"
     showsHorizontalScrollIndicator={false}
     style={styles.scroll}
     contentContainerStyle={styles.content}

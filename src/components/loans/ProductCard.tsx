@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../hooks/useTheme';
 import type { ProductRead } from '../../services/api/schema';
 import { radii, spacing } from '../../theme/dimensions';
@@ -27,6 +28,7 @@ const ProductCard = ({ product, onPress }: ProductCardProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatMonths } = useFormat();
+  const isNarrow = useIsNarrow();
 
   return (
     <Touchable onPress={onPress}>
@@ -45,7 +47,7 @@ const ProductCard = ({ product, onPress }: ProductCardProps) => {
           </AppText>
           <Row gap="sm" justify="space-between" canWrap>
             {EXAMPLE_FIELDS.map(field => (
-              <View key={field}>
+              <View key={field} style={isNarrow && styles.figureRow}>
                 <AppText variant="badge">
                   {formatAmount(product[field])}
                 </AppText>
@@ -67,6 +69,12 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
+  },
+  figureRow: {
+    width: '100%',
+    flexDirection: 'row-reverse',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
   },
 });
 

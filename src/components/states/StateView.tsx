@@ -6,13 +6,18 @@ import type { IconName } from '../../theme/symbols';
 import AppText from '../AppText';
 import Illustration from './Illustration';
 
+const LAYOUTS = {
+  screen: { illustrationScale: 1, titleVariant: 'title' },
+  heading: { illustrationScale: 0.8, titleVariant: 'title' },
+  card: { illustrationScale: 0.65, titleVariant: 'heading' },
+} as const;
+
 interface StateViewProps extends PropsWithChildren {
   icon: IconName;
   tone?: Tone;
   title: string;
   message?: string;
-  /** For the top of a screen or a card, instead of the middle of an empty screen. */
-  isCompact?: boolean;
+  layout?: keyof typeof LAYOUTS;
 }
 
 /** An illustration, a title and a sentence, with the next actions as `children`. */
@@ -21,23 +26,25 @@ const StateView = ({
   tone = 'primary',
   title,
   message,
-  isCompact,
+  layout = 'screen',
   children,
 }: StateViewProps) => {
   const { height } = useWindowDimensions();
   const fullSize = Math.min(144, Math.round(height * 0.18));
+  const { illustrationScale, titleVariant } = LAYOUTS[layout];
+  const fillsScreen = layout === 'screen';
 
   return (
-    <View style={[styles.state, !isCompact && styles.centered]}>
+    <View style={[styles.state, fillsScreen && styles.centered]}>
       <Illustration
         icon={icon}
         tone={tone}
-        size={isCompact ? fullSize * 0.72 : fullSize}
+        size={fullSize * illustrationScale}
       />
-      <View style={!isCompact && styles.spacedText}>
+      <View style={fillsScreen && styles.spacedText}>
         <AppText
           role="heading"
-          variant={isCompact ? 'section' : 'title'}
+          variant={titleVariant}
           align="center"
           maxFontSizeMultiplier={1.5}
         >

@@ -42,6 +42,19 @@ const ApplicationDetailScreen = ({
   const terms = approvedTerms ?? requestedTerms;
   const reason =
     rejectionReason && t(`enums.ApplicationRejectionReason.${rejectionReason}`);
+  const notes = application.timeline
+    .toReversed()
+    .map(entry => (
+      <OfficerNote
+        key={entry.createdAt}
+        {...entry}
+        reason={
+          entry.kind === 'status_changed' && entry.status === 'rejected'
+            ? reason
+            : null
+        }
+      />
+    ));
 
   return (
     <Screen
@@ -69,18 +82,9 @@ const ApplicationDetailScreen = ({
       {approvedTerms && (
         <TermsComparison requested={requestedTerms} approved={approvedTerms} />
       )}
+      {reason && notes}
       <Timeline application={application} />
-      {application.timeline.toReversed().map(entry => (
-        <OfficerNote
-          key={entry.createdAt}
-          {...entry}
-          reason={
-            entry.kind === 'status_changed' && entry.status === 'rejected'
-              ? reason
-              : null
-          }
-        />
-      ))}
+      {!reason && notes}
       <LinkedCollateral collateralIds={application.collateralIds} />
       <Card title={t('applicationDetail.request')}>
         <RequestDetails

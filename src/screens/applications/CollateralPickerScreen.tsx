@@ -98,7 +98,7 @@ const CollateralStep = ({ source, addedCollateralId }: CollateralStepProps) => {
       {query.data?.length === 0 && (
         <Card>
           <StateView
-            isCompact
+            layout="card"
             icon="shield-home-outline"
             title={t('collateral.emptyTitle')}
             message={t('collateralPicker.emptyMessage')}

@@ -1,18 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import Button from '../../components/Button';
-import Chip from '../../components/Chip';
 import IconButton from '../../components/IconButton';
-import HorizontalScroll from '../../components/layout/HorizontalScroll';
 import ListScreen from '../../components/layout/ListScreen';
 import PageTitle from '../../components/layout/PageTitle';
 import StateView from '../../components/states/StateView';
 import { useLoans } from '../../hooks/useApplications';
 import type { TabScreenProps } from '../../navigation/types';
-import { applicationStatusValues } from '../../services/api/schema';
 import { filterLoans, type LoanSummary } from '../../utils/loans';
 import LoanCard from './LoanCard';
-
-const FILTERS = [undefined, ...applicationStatusValues];
+import StatusFilter from './StatusFilter';
 
 const LoansScreen = ({ navigation, route }: TabScreenProps<'Loans'>) => {
   const { t } = useTranslation();
@@ -25,19 +21,6 @@ const LoansScreen = ({ navigation, route }: TabScreenProps<'Loans'>) => {
       status === 'draft' ? 'ApplicationForm' : 'ApplicationDetail',
       { applicationId: id },
     );
-
-  const filterChips = (
-    <HorizontalScroll role="radiogroup" aria-label={t('loans.filter')}>
-      {FILTERS.map(status => (
-        <Chip
-          key={status ?? 'all'}
-          label={`${status ? t(`status.${status}`) : t('loans.all')} ${filterLoans(loans, status).length}`}
-          isSelected={status === selectedStatus}
-          onPress={() => navigation.setParams({ status })}
-        />
-      ))}
-    </HorizontalScroll>
-  );
 
   const emptyState =
     loans.length === 0 ? (
@@ -75,7 +58,15 @@ const LoansScreen = ({ navigation, route }: TabScreenProps<'Loans'>) => {
           />
         </PageTitle>
       }
-      listHeader={loans.length > 0 && filterChips}
+      listHeader={
+        loans.length > 0 && (
+          <StatusFilter
+            loans={loans}
+            selectedStatus={selectedStatus}
+            onSelect={status => navigation.setParams({ status })}
+          />
+        )
+      }
       query={query}
       items={filterLoans(loans, selectedStatus)}
       renderItem={loan => (

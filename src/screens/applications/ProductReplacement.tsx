@@ -30,7 +30,7 @@ const ProductReplacement = ({ source, products }: ProductReplacementProps) => {
   return (
     <Screen header={<Header />}>
       <StateView
-        isCompact
+        layout="heading"
         icon="cash-off"
         tone="warning"
         title={t('applicationForm.replaceTitle')}

@@ -6,6 +6,7 @@ import Chip from '../../components/Chip';
 import Field from '../../components/form/Field';
 import InputBox from '../../components/form/InputBox';
 import IconTile from '../../components/IconTile';
+import HorizontalScroll from '../../components/layout/HorizontalScroll';
 import Touchable from '../../components/Touchable';
 import { useFormat } from '../../hooks/useFormat';
 import type { ProductRead } from '../../services/api/schema';
@@ -62,20 +63,18 @@ const TermField = ({ control, product }: TermsInputProps) => {
         </AppText>
         {renderStepButton('plus', 1)}
       </InputBox>
-      <View
-        role="radiogroup"
-        aria-label={t('loan.term')}
-        style={styles.suggestions}
-      >
-        {suggestedTerms.map(term => (
-          <Chip
-            key={term}
-            label={String(term)}
-            accessibilityLabel={formatMonths(term)}
-            isSelected={term === value}
-            onPress={() => onChange(term)}
-          />
-        ))}
+      <View style={styles.suggestions}>
+        <HorizontalScroll role="radiogroup" aria-label={t('loan.term')}>
+          {suggestedTerms.map(term => (
+            <Chip
+              key={term}
+              label={String(term)}
+              accessibilityLabel={formatMonths(term)}
+              isSelected={term === value}
+              onPress={() => onChange(term)}
+            />
+          ))}
+        </HorizontalScroll>
       </View>
     </Field>
   );
@@ -84,12 +83,7 @@ const TermField = ({ control, product }: TermsInputProps) => {
 const styles = StyleSheet.create({
   stepButton: { marginHorizontal: -11 },
   value: { flex: 1 },
-  suggestions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: spacing.sm,
-    marginTop: spacing.xs,
-  },
+  suggestions: { marginTop: spacing.xs },
 });
 
 export default TermField;

@@ -19,7 +19,7 @@ const CodeHeading = ({ challenge }: CodeHeadingProps) => {
   return (
     <View>
       <StateView
-        isCompact
+        layout="heading"
         icon="message-text-lock-outline"
         title={t('code.title')}
       />

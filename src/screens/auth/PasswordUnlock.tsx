@@ -33,7 +33,7 @@ const PasswordUnlock = () => {
       footer={<SubmitButton submission={submission} label={t('lock.unlock')} />}
     >
       <StateView
-        isCompact
+        layout="heading"
         icon="lock-outline"
         title={t('lock.title')}
         message={t('lock.message')}

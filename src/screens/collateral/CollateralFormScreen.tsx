@@ -46,13 +46,13 @@ const CollateralFormScreen = ({
   const detailNames: DetailName[] = DETAIL_NAMES_BY_TYPE[type];
 
   const handleSaved = () => {
-    showToast(t('collateral.saved'));
     if (applicationId) {
       navigation.popTo('CollateralPicker', {
         applicationId,
         addedCollateralId: id,
       });
     } else {
+      showToast(t('collateral.saved'));
       navigation.goBack();
     }
   };

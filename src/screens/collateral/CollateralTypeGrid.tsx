@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Icon from '../../components/Icon';
 import Touchable from '../../components/Touchable';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useTheme } from '../../hooks/useTheme';
 import {
   collateralTypeValues,
@@ -19,7 +20,7 @@ interface CollateralTypeGridProps {
 const CollateralTypeGrid = ({ value, onChange }: CollateralTypeGridProps) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
 
   return (
     <View
@@ -41,7 +42,7 @@ const CollateralTypeGrid = ({ value, onChange }: CollateralTypeGridProps) => {
             onPress={() => onChange(type)}
             style={[
               styles.tile,
-              fontScale > 1.1 && styles.wideTile,
+              isNarrow && styles.wideTile,
               { backgroundColor, borderColor },
             ]}
           >
@@ -68,14 +69,20 @@ const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: {
     flexGrow: 1,
-    minWidth: '22%',
+    flexBasis: '22%',
     alignItems: 'center',
     paddingVertical: spacing.sm,
     borderWidth: 2,
     borderRadius: radii.control,
     boxShadow: cardShadow,
   },
-  wideTile: { minWidth: '45%' },
+  wideTile: {
+    flexBasis: '45%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
 });
 
 export default CollateralTypeGrid;

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import GradientCard from '../../components/layout/GradientCard';
+import Row from '../../components/layout/Row';
+import StatusBadge from '../../components/StatusBadge';
 import { useOpenKyc } from '../../hooks/useKyc';
 import type { KycStatus } from '../../services/api/schema';
 import { spacing } from '../../theme/dimensions';
@@ -17,6 +19,11 @@ const KycBanner = ({ status }: KycBannerProps) => {
 
   return (
     <GradientCard>
+      {(status === 'pending' || status === 'rejected') && (
+        <Row>
+          <StatusBadge isOnGradient status={status} />
+        </Row>
+      )}
       <AppText role="heading" variant="section" color="onGradient">
         {t(`kycStatus.${status}.title`)}
       </AppText>

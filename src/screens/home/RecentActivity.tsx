@@ -49,7 +49,7 @@ const RecentActivity = ({ events, canApply }: RecentActivityProps) => {
     return (
       <Card>
         <StateView
-          isCompact
+          layout="card"
           icon="history"
           title={t('home.noActivity')}
           message={canApply ? undefined : t('errors.kyc_not_approved')}

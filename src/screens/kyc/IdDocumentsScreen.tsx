@@ -76,21 +76,21 @@ const DocumentStep = ({ source }: KycStepProps) => {
         label={t('kyc.number')}
         autoCapitalize="characters"
       />
-      <Columns minWidth={160}>
-        <DateField
-          control={control}
-          name="issueDate"
-          label={t('kyc.issueDate')}
-          yearOffsets={ISSUE_YEAR_OFFSETS}
-        />
-        <DateField
-          control={control}
-          name="expiryDate"
-          label={t('kyc.expiryDate')}
-          yearOffsets={EXPIRY_YEAR_OFFSETS}
-          isOptional={docType !== 'passport'}
-        />
-      </Columns>
+
+      <DateField
+        control={control}
+        name="issueDate"
+        label={t('kyc.issueDate')}
+        yearOffsets={ISSUE_YEAR_OFFSETS}
+      />
+      <DateField
+        control={control}
+        name="expiryDate"
+        label={t('kyc.expiryDate')}
+        yearOffsets={EXPIRY_YEAR_OFFSETS}
+        isOptional={docType !== 'passport'}
+      />
+
       <Columns>
         <PhotoField
           control={control}

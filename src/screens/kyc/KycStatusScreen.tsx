@@ -49,7 +49,7 @@ const KycStatusScreen = ({ navigation }: ScreenProps<'KycStatus'>) => {
       footer={<Button {...nextActions[status]} />}
     >
       <StateView
-        isCompact
+        layout="heading"
         icon="card-account-details-outline"
         tone={STATUS_ICONS[status].tone}
         title={t(`kycStatus.${status}.title`)}

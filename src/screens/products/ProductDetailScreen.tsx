@@ -1,20 +1,24 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
+import AmountText from '../../components/AmountText';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import DetailRow from '../../components/DetailRow';
+import IconTile from '../../components/IconTile';
 import Card from '../../components/layout/Card';
 import Divider from '../../components/layout/Divider';
+import GradientCard from '../../components/layout/GradientCard';
 import Header from '../../components/layout/Header';
+import PageTitle from '../../components/layout/PageTitle';
 import Screen from '../../components/layout/Screen';
-import ProductHeading from '../../components/loans/ProductHeading';
 import Notice from '../../components/Notice';
 import PlaceholderScreen from '../../components/states/PlaceholderScreen';
 import { useFormat } from '../../hooks/useFormat';
 import { useKyc, useOpenKyc } from '../../hooks/useKyc';
 import { useProducts } from '../../hooks/useProducts';
 import type { ScreenProps } from '../../navigation/types';
+import { PRODUCT_ICONS } from '../../theme/symbols';
 import { formatAmount, formatAmountRange, formatApr } from '../../utils/format';
 
 const ProductDetailScreen = ({
@@ -22,7 +26,7 @@ const ProductDetailScreen = ({
   route,
 }: ScreenProps<'ProductDetail'>) => {
   const { t } = useTranslation();
-  const { formatMonths } = useFormat();
+  const { formatMonths, getName } = useFormat();
   const query = useProducts();
   const canApply = useKyc().data?.status === 'approved';
   const openKyc = useOpenKyc();
@@ -51,9 +55,17 @@ const ProductDetailScreen = ({
 
   return (
     <Screen header={<Header />} queries={[query]} footer={footer}>
+      <PageTitle title={getName(product)}>
+        <IconTile {...PRODUCT_ICONS[product.category]} />
+      </PageTitle>
+      <GradientCard>
+        <AppText color="onGradient">{t('products.borrowUpTo')}</AppText>
+        <AmountText amount={product.maxAmount} color="onGradient" />
+        <AppText variant="caption" color="onGradient">
+          {t('loan.finalTerms')}
+        </AppText>
+      </GradientCard>
       <Card>
-        <ProductHeading product={product} />
-        <Divider />
         <DetailRow
           label={t('loan.amount')}
           value={formatAmountRange(product.minAmount, product.maxAmount)}
@@ -91,7 +103,7 @@ const ProductDetailScreen = ({
           value={formatAmount(product.exampleTotal)}
         />
       </Card>
-      <Notice message={t('loan.finalTerms')} />
+
       {!canApply && (
         <Button
           variant="link"

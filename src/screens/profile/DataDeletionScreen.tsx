@@ -47,7 +47,7 @@ const DataDeletionScreen = () => {
     <Screen header={<Header />} queries={[query]} footer={footer}>
       {request ? (
         <StateView
-          isCompact
+          layout="heading"
           icon="clock-outline"
           tone="warning"
           title={t('deletion.openTitle')}
@@ -57,7 +57,7 @@ const DataDeletionScreen = () => {
         />
       ) : (
         <StateView
-          isCompact
+          layout="heading"
           icon="trash-can-outline"
           tone="danger"
           title={t('deletion.title')}
