@@ -1,12 +1,13 @@
-import type { MaterialDesignIconsIconName } from '@react-native-vector-icons/material-design-icons/static';
 import type {
   ActivityEventRead,
   CollateralType,
   ProductCategory,
 } from '../services/api/schema';
 import type { Tone } from './colors';
+import type glyphs from './glyphs.json';
 
-export type IconName = MaterialDesignIconsIconName;
+/** To use another Material Design icon, add its name and code point to glyphs.json. */
+export type IconName = keyof typeof glyphs;
 
 export interface TonedIcon {
   icon: IconName;

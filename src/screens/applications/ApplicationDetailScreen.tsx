@@ -42,8 +42,8 @@ const ApplicationDetailScreen = ({
   const terms = approvedTerms ?? requestedTerms;
   const reason =
     rejectionReason && t(`enums.ApplicationRejectionReason.${rejectionReason}`);
-  const notes = application.timeline
-    .toReversed()
+  const notes = [...application.timeline]
+    .reverse()
     .map(entry => (
       <OfficerNote
         key={entry.createdAt}
