@@ -34,6 +34,10 @@ class RequestLogMiddleware:
         self.app = app
 
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        if scope["type"] == "lifespan":
+            await self.app(scope, receive, send)
+            return
+
         request_id = secrets.token_hex(8)
         # Each request runs in a task of its own, so the binding ends with the request.
         structlog.contextvars.bind_contextvars(request_id=request_id)
@@ -42,8 +46,7 @@ class RequestLogMiddleware:
         async def send_and_log(message: Message) -> None:
             if message["type"] == "http.response.start":
                 MutableHeaders(scope=message).append("X-Request-ID", request_id)
-                # The path and the query string are the client's text, so the route's name
-                # stands in for them.
+                # The path and the query string can hold personal details; the route's name cannot.
                 logger.info(
                     "request",
                     method=scope.get("method"),
