@@ -84,7 +84,10 @@ module.exports = {
     ),
     restrictImports(['src/{theme,i18n,config}/**/*.{ts,tsx}'], LAYERS),
     restrictImports(['./App.tsx', 'src/*.ts'], []),
-    { files: ['dev/**/*.{ts,tsx}'], rules: { 'no-console': 'off' } },
+    {
+      files: ['{dev,e2e/benchmarks}/**/*.{ts,tsx}'],
+      rules: { 'no-console': 'off' },
+    },
     { files: ['server/**/*.js'], env: { browser: true } },
   ],
 };

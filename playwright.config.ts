@@ -29,6 +29,13 @@ export default defineConfig({
     { name: 'app', testDir: 'e2e/app', use: PHONE },
     { name: 'console', testDir: 'e2e/console', use: DESKTOP },
     { name: 'screenshots', testDir: 'e2e/screenshots', use: PHONE },
+    {
+      name: 'benchmarks',
+      testDir: 'e2e/benchmarks',
+      testMatch: '*.benchmark.ts',
+      timeout: 600_000,
+      use: PHONE,
+    },
   ],
   webServer: [
     {

@@ -5,7 +5,13 @@ import { persist } from 'zustand/middleware';
 export const SETTING_CHOICES = {
   network: ['online', 'offline'],
   biometrics: ['success', 'failed', 'cancelled', 'not enrolled'],
-  camera: ['sample photo', 'file dialog', 'denied', 'failed'],
+  camera: [
+    'sample photo',
+    '1 MB sample photo',
+    'file dialog',
+    'denied',
+    'failed',
+  ],
   library: ['file dialog', 'sample photo', 'denied', 'failed'],
 } as const;
 

@@ -111,7 +111,7 @@ test('8. withdrawing updates the status and the timeline', async ({
   await app.pressButton('applicationDetail.withdraw');
   await app.pressButton('applicationDetail.confirmWithdraw');
 
-  await app.expectText('applicationDetail.nextSteps.withdrawn');
+  await app.waitForText('applicationDetail.nextSteps.withdrawn');
   await expect(app.page.getByRole('listitem')).toContainText([
     'Submitted',
     'Withdrawn',
@@ -121,7 +121,7 @@ test('8. withdrawing updates the status and the timeline', async ({
 test('9. five idle minutes bring up the lock screen', async ({ app }) => {
   await app.page.clock.install();
   await flows.launchSignedIn(app, accounts.customers.approved);
-  await app.expectText('home.recentActivity');
+  await app.waitForText('home.recentActivity');
 
   await app.page.clock.fastForward('05:00');
 
@@ -157,7 +157,7 @@ test('11a. offline, Loans shows the cached list under the banner', async ({
   app,
 }) => {
   await flows.launchSignedIn(app, accounts.customers.approved);
-  await app.expectText('home.recentActivity');
+  await app.waitForText('home.recentActivity');
   await app.setOffline(true);
 
   await app.openTab('Loans');

@@ -12,7 +12,7 @@ for (const [tourName, runTour] of Object.entries(TOURS)) {
     await runTour(
       app,
       async (name, readyKey) => {
-        await app.expectText(readyKey);
+        await app.waitForText(readyKey);
         expect.soft(await listSeriousViolations(app.page), name).toEqual([]);
       },
       office,

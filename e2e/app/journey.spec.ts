@@ -1,17 +1,6 @@
 import { createPhoneNumber } from '../support/api';
-import {
-  approveApplication,
-  approveKyc,
-  disburseApplication,
-  startReview,
-} from '../support/console';
-import { SMALL_PHONE, test } from '../support/fixtures';
-import {
-  declareAndSubmit,
-  fillApplicationWithLand,
-  registerByPhone,
-  submitIndividualKyc,
-} from '../support/flows';
+import { expect, SMALL_PHONE, test } from '../support/fixtures';
+import { completeJourney } from '../support/journey';
 
 const VARIANTS = [
   { name: 'in English', options: { language: 'en' } },
@@ -29,28 +18,16 @@ for (const { name, options } of VARIANTS) {
       app,
       office,
     }) => {
-      const phone = createPhoneNumber();
       await app.launchApp();
-      await registerByPhone(app, phone);
-      await submitIndividualKyc(app);
-      await app.expectText('kycStatus.pending.title');
 
-      await approveKyc(office, phone);
-      await app.expectText('kycStatus.approved.title');
+      await completeJourney(app, office, createPhoneNumber());
 
-      await fillApplicationWithLand(app);
-      const reference = await declareAndSubmit(app);
-      await app.pressButton('sent.seeProgress');
-      await app.expectText('applicationDetail.nextSteps.submitted');
-
-      await startReview(office, reference);
-      await app.expectText('applicationDetail.nextSteps.under_review');
-
-      await approveApplication(office, reference);
-      await app.expectText('applicationDetail.nextSteps.approved');
-
-      await disburseApplication(office, reference);
-      await app.expectText('applicationDetail.nextSteps.disbursed');
+      await expect(app.page.getByRole('listitem')).toContainText([
+        app.t('status.submitted'),
+        app.t('status.under_review'),
+        app.t('status.approved'),
+        app.t('status.disbursed'),
+      ]);
     });
   });
 }

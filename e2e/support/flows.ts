@@ -112,7 +112,7 @@ export async function submitIndividualKyc(app: AppDriver) {
 
 export async function openApplicationForm(app: AppDriver) {
   await app.pressButton('loans.apply');
-  await app.expectText('products.title');
+  await app.waitForText('products.title');
   await app.getRow(BUSINESS_LOAN).click();
   await app.pressButton('products.apply');
 }

@@ -70,7 +70,7 @@ export const tourLock: Tour = async (app, visitScreen) => {
   const customer = await registerCustomer();
   await flows.launchSignedIn(app, customer.phone, { biometrics: 'success' });
   await app.pressButton('biometrics.enable');
-  await app.expectText('home.noActivity');
+  await app.waitForText('home.noActivity');
   await app.restartApp({ biometrics: 'cancelled' });
   await visitScreen('biometrics', 'lock.useBiometrics');
   await app.pressButton('lock.usePassword');

@@ -10,7 +10,7 @@ export const tourKyc: Tour = async (app, visitScreen, office) => {
   await flows.registerByPhone(app, phone);
   await visitScreen('start', 'kycStart.title');
   await app.pressButton('common.next');
-  await app.expectText('kycForm.titles.individual');
+  await app.waitForText('kycForm.titles.individual');
   await app.pressButton('common.next');
   await visitScreen('form-errors', 'validation.required');
   await app.getRow(new RegExp(`^${app.t('kyc.province')}`)).click();

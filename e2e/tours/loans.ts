@@ -81,7 +81,7 @@ export const tourCollateral: Tour = async (app, visitScreen) => {
   await app.pressButton('common.edit');
   await visitScreen('edit', 'collateral.editWarning');
   await app.pressButton('common.back');
-  await app.expectText('collateral.detailsTitle');
+  await app.waitForText('collateral.detailsTitle');
   await app.pressButton('common.back');
 
   await app.pressButton('collateral.add');

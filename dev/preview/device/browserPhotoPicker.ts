@@ -43,9 +43,9 @@ export function createBrowserPhotoPicker(settings: SettingsStore): PhotoPicker {
         return { status: behaviour };
       }
       const files =
-        behaviour === 'sample photo'
-          ? [await drawSamplePhoto()]
-          : await chooseFiles(maxCount);
+        behaviour === 'file dialog'
+          ? await chooseFiles(maxCount)
+          : [await drawSamplePhoto(behaviour === '1 MB sample photo')];
       if (files.length === 0) {
         return { status: 'cancelled' };
       }

@@ -1,4 +1,16 @@
-export function drawSamplePhoto(): Promise<Blob> {
+// Noise of this amplitude makes the JPEG about 1 MB at quality 75.
+const NOISE_AMPLITUDE = 200;
+
+function addNoise(image: ImageData): ImageData {
+  for (let offset = 0; offset < image.data.length; offset += 4) {
+    const noise = (Math.random() - 0.5) * NOISE_AMPLITUDE;
+    const pixel = image.data.subarray(offset, offset + 3);
+    pixel.set(pixel.map(channel => channel + noise));
+  }
+  return image;
+}
+
+export function drawSamplePhoto(hasNoise: boolean): Promise<Blob> {
   const canvas = new OffscreenCanvas(1600, 1200);
   // A new canvas always has a 2D context.
   const context = canvas.getContext('2d')!;
@@ -27,5 +39,12 @@ export function drawSamplePhoto(): Promise<Blob> {
   // The id makes every sample distinct, as the server stores equal photos once.
   context.font = '40px sans-serif';
   context.fillText(crypto.randomUUID(), 800, 980);
+  if (hasNoise) {
+    context.putImageData(
+      addNoise(context.getImageData(0, 0, canvas.width, canvas.height)),
+      0,
+      0,
+    );
+  }
   return canvas.convertToBlob({ type: 'image/jpeg' });
 }

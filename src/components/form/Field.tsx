@@ -86,7 +86,7 @@ const Field = ({
 };
 
 const styles = StyleSheet.create({
-  field: { gap: spacing.xs },
+  field: { maxWidth: '100%', gap: spacing.xs },
 });
 
 export default Field;

@@ -27,7 +27,12 @@ const Header = ({ title, trailing, children = <Brand /> }: HeaderProps) => {
       />
       <View style={styles.center}>
         {title ? (
-          <AppText role="heading" variant="heading" align="center">
+          <AppText
+            role="heading"
+            variant="heading"
+            align="center"
+            maxFontSizeMultiplier={1.3}
+          >
             {title}
           </AppText>
         ) : (

@@ -47,12 +47,15 @@ const ProductCard = ({ product, onPress }: ProductCardProps) => {
           </AppText>
           <Row gap="sm" justify="space-between" canWrap>
             {EXAMPLE_FIELDS.map(field => (
-              <View key={field} style={isNarrow && styles.figureRow}>
-                <AppText variant="badge">
-                  {formatAmount(product[field])}
-                </AppText>
+              <View
+                key={field}
+                style={isNarrow ? styles.figureRow : styles.figureColumn}
+              >
                 <AppText variant="caption" color="textSecondary">
                   {t(`products.${field}`)}
+                </AppText>
+                <AppText variant="badge">
+                  {formatAmount(product[field])}
                 </AppText>
               </View>
             ))}
@@ -70,11 +73,13 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
+  figureColumn: { flexDirection: 'column-reverse' },
   figureRow: {
     width: '100%',
-    flexDirection: 'row-reverse',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     justifyContent: 'space-between',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
   },
 });
 
