@@ -1,4 +1,6 @@
+import re
 import uuid
+from datetime import datetime
 
 import pytest
 from sqlalchemy import delete, select, update
@@ -6,6 +8,7 @@ from sqlalchemy.exc import DBAPIError
 
 from kipdee.audit.models import AuditAction, AuditEntry
 from kipdee.audit.service import record_audit_entry
+from kipdee.console.queries.pagination import PAGE_SIZE
 from kipdee.database import open_session
 from kipdee.staff.models import StaffRole
 from tests.support.console import create_signed_in_client, list_row_links
@@ -101,3 +104,30 @@ async def test_log_links_the_record_of_every_action(engine, admin):
     response = await admin.get("/audit-log")
 
     assert len(list_row_links(response)) == len(actions)
+
+
+async def add_product_entry(engine, local_time="2027-01-01T12:00"):
+    """Return the text of the new entry's link."""
+    created_at = datetime.fromisoformat(f"{local_time}+07:00")
+    entry = AuditEntry(action="product_created", record_id=uuid.uuid4(), created_at=created_at)
+    async with open_session(engine) as session:
+        session.add(entry)
+    return f"Product {entry.record_id.hex[:8]}"
+
+
+async def test_end_date_includes_the_whole_local_day(engine, admin):
+    expected_link = await add_product_entry(engine, "2027-01-05T23:59")
+    await add_product_entry(engine, "2027-01-06T00:00")
+
+    response = await admin.get("/audit-log?end_date=2027-01-05")
+
+    assert list_row_links(response) == [expected_link]
+
+
+async def test_older_entries_link_continues_after_the_last_row(engine, admin):
+    links = [await add_product_entry(engine) for _ in range(PAGE_SIZE + 1)]
+    query = re.search(r'href="([^"]*)">Older entries', (await admin.get("/audit-log")).text)[1]
+
+    response = await admin.get(f"/audit-log{query}")
+
+    assert list_row_links(response) == links[:1]

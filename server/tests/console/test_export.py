@@ -6,6 +6,7 @@ import pytest
 
 from kipdee.console import export
 from kipdee.console.queries.applications import select_application_queue
+from kipdee.console.queries.search import SearchResult
 
 
 async def export_rows(client, **params):
@@ -67,6 +68,8 @@ async def test_export_yields_one_chunk_per_batch(factory, approved_customer, eng
     for _ in range(3):
         await factory.create_application(approved_customer, "submitted")
 
-    chunks = export.stream_applications_csv(engine, select_application_queue("all", ""))
+    chunks = export.stream_applications_csv(
+        engine, select_application_queue("all", SearchResult(""))
+    )
 
     assert [chunk.count(b"\r\n") async for chunk in chunks] == [1, 2, 1]

@@ -1,18 +1,16 @@
+import re
 import uuid
 from urllib.parse import quote
 
 import pytest
 
+from kipdee.console.queries.audit import AuditFilter
 from tests.support.console import get_field_messages, get_page_text
 from tests.support.console_routes import arrange_routes
 
 INVALID_VALUES = ["a\x00b", "\x1b\r\n", "%_\\'", "\u200b", "²", "9" * 40, "-1", ""]
-QUERY_NAMES = ["search", "status", "page", "lang", "next", "action", "staff_id", "user_id"]
-FIELD_NAMES = [
-    *("email", "password", "code", "current_password", "new_password", "repeated_password"),
-    *("version", "action", "reason", "note", "approved_amount", "approved_apr"),
-    *("name", "role", "name_lo", "category", "min_term_months", "max_apr"),
-]
+QUERY_NAMES = ["search", "status", "page", "lang", "next", "user_id", *AuditFilter.model_fields]
+FIELD_NAME = re.compile(r'<(?:input|select|textarea|button)[^>]* name="(\w+)"')
 
 
 @pytest.fixture
@@ -31,13 +29,13 @@ async def test_invalid_query_value_never_causes_a_server_error(admin, routes, va
 
 @pytest.mark.parametrize("value", INVALID_VALUES)
 async def test_invalid_form_value_never_causes_a_server_error(admin, routes, value):
-    data = await admin.open_form("/") | dict.fromkeys(FIELD_NAMES, value)
+    csrf_field = await admin.open_form("/")
+    for url in [route.url for route in routes if route.method == "POST"]:
+        field_names = FIELD_NAME.findall((await admin.get(url)).text)
 
-    responses = [
-        await admin.post(route.url, data=data) for route in routes if route.method == "POST"
-    ]
+        response = await admin.post(url, data=dict.fromkeys(field_names, value) | csrf_field)
 
-    assert {response.status_code for response in responses} <= {200, 409, 422}
+        assert response.status_code in {200, 409, 422}, url
 
 
 @pytest.mark.parametrize("value", ["a\x00b", "ກ", uuid.UUID(int=1).hex])

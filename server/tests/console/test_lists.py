@@ -1,5 +1,6 @@
 import pytest
 
+from kipdee.console.queries import search
 from kipdee.console.queries.pagination import PAGE_SIZE
 from tests.support.console import get_page_text, list_row_links
 
@@ -99,6 +100,16 @@ async def test_search_finds_a_business_by_email_contact_phone_or_owner(factory, 
 @pytest.mark.parametrize("text", ["%", "_"])
 async def test_search_treats_like_wildcards_as_text(approved_customer, officer, text):
     assert await search_customers(officer, text) == []
+
+
+async def test_search_above_the_match_limit_asks_for_more_text(factory, officer, monkeypatch):
+    monkeypatch.setattr(search, "MAX_MATCH_COUNT", 1)
+    await create_profile(factory, "Noy Vongsa")
+    await create_profile(factory, "Noy Keomany")
+
+    response = await officer.get("/customers", params={"search": "Noy"})
+
+    assert "Too many customers match" in get_page_text(response)
 
 
 @pytest.mark.parametrize("prefix", ["KD-", "kd ", ""])

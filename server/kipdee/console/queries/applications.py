@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from kipdee.applications.models import ApplicationStatus, LoanApplication
-from kipdee.console.queries.search import match_applications
+from kipdee.console.queries.search import SearchResult
 from kipdee.deletion.plan import UNDECIDED_STATUSES
 from kipdee.errors import NotFoundError
 
@@ -28,14 +28,14 @@ def select_submitted_applications() -> Select[LoanApplication]:
     return select(LoanApplication).where(LoanApplication.status != ApplicationStatus.DRAFT)
 
 
-def select_application_queue(status: ApplicationFilter, search: str) -> Select[LoanApplication]:
-    statement = select_submitted_applications()
+def select_application_queue(
+    status: ApplicationFilter, search: SearchResult
+) -> Select[LoanApplication]:
+    statement = select_submitted_applications().where(search.match_applications())
     if status == "undecided":
         statement = statement.where(LoanApplication.status.in_(UNDECIDED_STATUSES))
     elif status != "all":
         statement = statement.filter_by(status=status)
-    if search:
-        statement = statement.where(match_applications(search))
     return statement.order_by(LoanApplication.submitted_at, LoanApplication.id)
 
 

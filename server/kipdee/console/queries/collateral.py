@@ -8,18 +8,16 @@ from sqlalchemy.orm import selectinload
 
 from kipdee.applications.models import ApplicationCollateral
 from kipdee.collateral.models import Collateral
-from kipdee.console.queries.search import select_matching_user_ids
+from kipdee.console.queries.search import SearchResult
 from kipdee.errors import NotFoundError
 
 CollateralFilter = Literal["unverified", "verified", "rejected", "all"]
 
 
-def select_collateral_queue(status: CollateralFilter, search: str) -> Select[Collateral]:
-    statement = select(Collateral)
+def select_collateral_queue(status: CollateralFilter, search: SearchResult) -> Select[Collateral]:
+    statement = select(Collateral).where(search.match_customers(Collateral.user_id))
     if status != "all":
         statement = statement.filter_by(status=status)
-    if search:
-        statement = statement.where(Collateral.user_id.in_(select_matching_user_ids(search)))
     return statement.order_by(Collateral.updated_at, Collateral.id)
 
 

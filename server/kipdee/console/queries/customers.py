@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kipdee.auth.models import User
 from kipdee.console.queries.kyc import select_submitted_profiles
-from kipdee.console.queries.search import select_matching_user_ids
+from kipdee.console.queries.search import SearchResult
 from kipdee.errors import NotFoundError
 from kipdee.kyc.models import KycProfile
 
@@ -20,11 +20,12 @@ class Customer:
     profile: KycProfile | None
 
 
-def select_user_ids(search: str) -> Select[uuid.UUID]:
-    statement = select(User.id).order_by(User.created_at.desc(), User.id)
-    if search:
-        statement = statement.where(User.id.in_(select_matching_user_ids(search)))
-    return statement
+def select_user_ids(search: SearchResult) -> Select[uuid.UUID]:
+    return (
+        select(User.id)
+        .where(search.match_customers(User.id))
+        .order_by(User.created_at.desc(), User.id)
+    )
 
 
 async def load_customers(

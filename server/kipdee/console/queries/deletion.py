@@ -4,19 +4,17 @@ from typing import Literal
 from sqlalchemy import Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kipdee.console.queries.search import select_matching_user_ids
+from kipdee.console.queries.search import SearchResult
 from kipdee.deletion.models import DeletionRequest
 from kipdee.errors import NotFoundError
 
 DeletionFilter = Literal["open", "done", "all"]
 
 
-def select_deletion_queue(status: DeletionFilter, search: str) -> Select[DeletionRequest]:
-    statement = select(DeletionRequest)
+def select_deletion_queue(status: DeletionFilter, search: SearchResult) -> Select[DeletionRequest]:
+    statement = select(DeletionRequest).where(search.match_customers(DeletionRequest.user_id))
     if status != "all":
         statement = statement.filter_by(status=status)
-    if search:
-        statement = statement.where(DeletionRequest.user_id.in_(select_matching_user_ids(search)))
     return statement.order_by(DeletionRequest.created_at, DeletionRequest.id)
 
 

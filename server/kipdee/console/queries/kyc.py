@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager, selectinload
 
-from kipdee.console.queries.search import select_matching_user_ids
+from kipdee.console.queries.search import SearchResult
 from kipdee.errors import NotFoundError
 from kipdee.kyc.models import IdDocument, KycProfile, KycStatus
 
@@ -26,14 +26,12 @@ def select_submitted_profiles() -> Select[KycProfile]:
     )
 
 
-def create_queue_condition(status: KycFilter, search: str) -> ColumnElement[bool]:
-    condition = IS_SUBMITTED if status == "all" else KycProfile.status == status
-    if search:
-        condition &= KycProfile.user_id.in_(select_matching_user_ids(search))
-    return condition
+def create_queue_condition(status: KycFilter, search: SearchResult) -> ColumnElement[bool]:
+    has_status = IS_SUBMITTED if status == "all" else KycProfile.status == status
+    return has_status & search.match_customers(KycProfile.user_id)
 
 
-def select_queue_user_ids(status: KycFilter, search: str) -> Select[uuid.UUID]:
+def select_queue_user_ids(status: KycFilter, search: SearchResult) -> Select[uuid.UUID]:
     return (
         select(KycProfile.user_id)
         .where(create_queue_condition(status, search))
@@ -53,7 +51,7 @@ async def get_profile(session: AsyncSession, kyc_id: uuid.UUID) -> KycProfile:
 
 
 async def find_next_pending_id(
-    session: AsyncSession, profile: KycProfile, search: str
+    session: AsyncSession, profile: KycProfile, search: SearchResult
 ) -> uuid.UUID | None:
     """Return the pending profile after `profile` in the queue, wrapping around to the oldest."""
     return await session.scalar(

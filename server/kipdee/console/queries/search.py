@@ -2,14 +2,19 @@
 
 import re
 import uuid
+from collections.abc import Sequence
+from dataclasses import dataclass
 from typing import Annotated
 
-from fastapi import Query
+from fastapi import Depends, Query
 from pydantic import BeforeValidator
-from sqlalchemy import ColumnElement, CompoundSelect, Select, func, select, union_all
+from sqlalchemy import ColumnElement, Select, func, select, true, union_all
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import InstrumentedAttribute
 
 from kipdee.applications.models import LoanApplication
 from kipdee.auth.models import User
+from kipdee.database import Session
 from kipdee.kyc.models import IdDocument, KycProfile
 from kipdee.schemas import validate_number_text
 from kipdee.typed_input import (
@@ -19,15 +24,43 @@ from kipdee.typed_input import (
     parse_phone_number,
 )
 
+# Bounds the work of the list queries, which a one-letter search would make join every row.
+MAX_MATCH_COUNT = 1000
 REFERENCE = re.compile(r"(?:kd)?([0-9]{6,})")
 PHONE_SUFFIX = re.compile(r"[0-9]{4,8}")
 
-SearchText = Annotated[str, Query(max_length=254), BeforeValidator(validate_number_text)]
+SearchText = Annotated[
+    str, Query(alias="search", max_length=254), BeforeValidator(validate_number_text)
+]
 
 
-def parse_reference(text: str) -> str | None:
+@dataclass(frozen=True)
+class SearchResult:
+    """Blank `text` matches every row. Text that is too broad matches none."""
+
+    text: str
+    user_ids: Sequence[uuid.UUID] = ()
+    application: LoanApplication | None = None
+    is_too_broad: bool = False
+
+    def match_customers(self, user_id: InstrumentedAttribute[uuid.UUID]) -> ColumnElement[bool]:
+        if self.application:
+            return user_id.in_([*self.user_ids, self.application.user_id])
+        return user_id.in_(self.user_ids) if self.text else true()
+
+    def match_applications(self) -> ColumnElement[bool]:
+        """A reference matches one application, and a personal detail all of that customer's."""
+        if self.application:
+            is_referenced = LoanApplication.id == self.application.id
+            return is_referenced | LoanApplication.user_id.in_(self.user_ids)
+        return self.match_customers(LoanApplication.user_id)
+
+
+async def find_referenced_application(session: AsyncSession, text: str) -> LoanApplication | None:
     match = REFERENCE.fullmatch(normalize_document_number(text))
-    return f"KD-{match[1]}" if match else None
+    if match is None:
+        return None
+    return await session.scalar(select(LoanApplication).filter_by(reference=f"KD-{match[1]}"))
 
 
 def create_identity_selects(text: str) -> list[Select[uuid.UUID]]:
@@ -50,21 +83,15 @@ def create_identity_selects(text: str) -> list[Select[uuid.UUID]]:
     return selects
 
 
-def select_matching_user_ids(text: str) -> CompoundSelect[uuid.UUID]:
-    selects = create_identity_selects(text)
-    if reference := parse_reference(text):
-        selects.append(select(LoanApplication.user_id).filter_by(reference=reference))
-    return union_all(*selects)
+async def run_search(session: Session, text: SearchText = "") -> SearchResult:
+    if not text:
+        return SearchResult(text)
+    # UNION ALL lets PostgreSQL stop scanning at the limit.
+    statement = union_all(*create_identity_selects(text)).limit(MAX_MATCH_COUNT + 1)
+    user_ids = (await session.scalars(statement)).all()
+    if len(user_ids) > MAX_MATCH_COUNT:
+        return SearchResult(text, is_too_broad=True)
+    return SearchResult(text, user_ids, await find_referenced_application(session, text))
 
 
-def match_applications(text: str) -> ColumnElement[bool]:
-    """A reference matches one application, and a personal detail all of that customer's."""
-    is_customer_match = LoanApplication.user_id.in_(union_all(*create_identity_selects(text)))
-    reference = parse_reference(text)
-    if reference is None:
-        return is_customer_match
-    # With OR instead of UNION, PostgreSQL scans the whole table.
-    ids = select(LoanApplication.id).correlate(None)
-    return LoanApplication.id.in_(
-        union_all(ids.filter_by(reference=reference), ids.where(is_customer_match))
-    )
+Search = Annotated[SearchResult, Depends(run_search)]

@@ -22,7 +22,7 @@ from kipdee.console.queries.applications import (
 )
 from kipdee.console.queries.customers import load_customers
 from kipdee.console.queries.pagination import PageNumber, fetch_page
-from kipdee.console.queries.search import SearchText
+from kipdee.console.queries.search import Search
 
 router = APIRouter(prefix="/applications")
 
@@ -30,8 +30,8 @@ router = APIRouter(prefix="/applications")
 @router.get("")
 async def show_queue(
     context: Context,
+    search: Search,
     status: ApplicationFilter = "undecided",
-    search: SearchText = "",
     page_number: PageNumber = 1,
 ) -> Response:
     page = await fetch_page(context.session, select_application_queue(status, search), page_number)
@@ -47,7 +47,7 @@ async def show_queue(
 
 @router.get("/export")
 async def export_queue(
-    context: Context, status: ApplicationFilter = "undecided", search: SearchText = ""
+    context: Context, search: Search, status: ApplicationFilter = "undecided"
 ) -> Response:
     record_audit_entry(context.session, context.staff.id, AuditAction.APPLICATIONS_EXPORTED)
     statement = select_application_queue(status, search)

@@ -1,34 +1,20 @@
-import uuid
-from typing import Literal
+from typing import Annotated
 
-from fastapi import APIRouter, Response
-from sqlalchemy import select
+from fastapi import APIRouter, Query, Response
 
-from kipdee.audit.models import AuditAction, AuditEntry
+from kipdee.audit.models import AuditAction
 from kipdee.console.context import Context
-from kipdee.console.queries.pagination import PageNumber, fetch_page
+from kipdee.console.queries.audit import AuditFilter, fetch_audit_page
 from kipdee.staff.queries import list_staff
-
-# What the filter form submits for a field with no choice.
-Blank = Literal[""]
 
 router = APIRouter(prefix="/audit-log")
 
 
 @router.get("")
-async def show_audit_log(
-    context: Context,
-    action: AuditAction | Blank = "",
-    staff_id: uuid.UUID | Blank = "",
-    record_id: uuid.UUID | Blank = "",
-    page_number: PageNumber = 1,
-) -> Response:
-    parameters = {"action": action, "staff_id": staff_id, "record_id": record_id}
-    filters = {name: value for name, value in parameters.items() if value}
-    statement = select(AuditEntry).filter_by(**filters).order_by(AuditEntry.id.desc())
+async def show_audit_log(context: Context, filters: Annotated[AuditFilter, Query()]) -> Response:
     return await context.render_page(
         "audit_log.html",
-        page=await fetch_page(context.session, statement, page_number),
+        page=await fetch_audit_page(context.session, filters),
         members={member.id: member for member in await list_staff(context.session)},
         actions=list(AuditAction),
         filters=filters,

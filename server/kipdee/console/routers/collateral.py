@@ -17,7 +17,7 @@ from kipdee.console.queries.collateral import (
 )
 from kipdee.console.queries.customers import get_customer, load_customers
 from kipdee.console.queries.pagination import PageNumber, fetch_page
-from kipdee.console.queries.search import SearchText
+from kipdee.console.queries.search import Search
 
 router = APIRouter(prefix="/collateral")
 
@@ -25,8 +25,8 @@ router = APIRouter(prefix="/collateral")
 @router.get("")
 async def show_queue(
     context: Context,
+    search: Search,
     status: CollateralFilter = "unverified",
-    search: SearchText = "",
     page_number: PageNumber = 1,
 ) -> Response:
     page = await fetch_page(context.session, select_collateral_queue(status, search), page_number)

@@ -9,7 +9,7 @@ from kipdee.console.context import Context
 from kipdee.console.queries.applications import list_customer_applications
 from kipdee.console.queries.customers import get_customer, load_customers, select_user_ids
 from kipdee.console.queries.pagination import PageNumber, fetch_page
-from kipdee.console.queries.search import SearchText
+from kipdee.console.queries.search import Search
 from kipdee.deletion.service import list_deletion_requests
 
 RECENT_EVENT_COUNT = 10
@@ -18,9 +18,7 @@ router = APIRouter(prefix="/customers")
 
 
 @router.get("")
-async def show_customers(
-    context: Context, search: SearchText = "", page_number: PageNumber = 1
-) -> Response:
+async def show_customers(context: Context, search: Search, page_number: PageNumber = 1) -> Response:
     page = await fetch_page(context.session, select_user_ids(search), page_number)
     customers = await load_customers(context.session, page.items)
     return await context.render_page(

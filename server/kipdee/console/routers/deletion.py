@@ -14,7 +14,7 @@ from kipdee.console.queries.deletion import (
     select_deletion_queue,
 )
 from kipdee.console.queries.pagination import PageNumber, fetch_page
-from kipdee.console.queries.search import SearchText
+from kipdee.console.queries.search import Search
 from kipdee.deletion.completion import complete_deletion_request, record_deletion_request
 from kipdee.deletion.plan import create_deletion_plan
 
@@ -23,10 +23,7 @@ router = APIRouter(prefix="/deletion-requests")
 
 @router.get("")
 async def show_queue(
-    context: Context,
-    status: DeletionFilter = "open",
-    search: SearchText = "",
-    page_number: PageNumber = 1,
+    context: Context, search: Search, status: DeletionFilter = "open", page_number: PageNumber = 1
 ) -> Response:
     page = await fetch_page(context.session, select_deletion_queue(status, search), page_number)
     return await context.render_page(

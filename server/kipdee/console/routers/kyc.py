@@ -18,7 +18,7 @@ from kipdee.console.queries.kyc import (
     select_queue_user_ids,
 )
 from kipdee.console.queries.pagination import PageNumber, fetch_page
-from kipdee.console.queries.search import SearchText
+from kipdee.console.queries.search import Search
 from kipdee.kyc.decisions import approve_kyc, reject_kyc
 
 router = APIRouter(prefix="/kyc")
@@ -26,10 +26,7 @@ router = APIRouter(prefix="/kyc")
 
 @router.get("")
 async def show_queue(
-    context: Context,
-    status: KycFilter = "pending",
-    search: SearchText = "",
-    page_number: PageNumber = 1,
+    context: Context, search: Search, status: KycFilter = "pending", page_number: PageNumber = 1
 ) -> Response:
     page = await fetch_page(context.session, select_queue_user_ids(status, search), page_number)
     return await context.render_page(
@@ -48,7 +45,7 @@ async def show_review(context: Context, id: uuid.UUID) -> Response:
 
 
 @router.post("/{id}")
-async def submit_decision(context: Context, id: uuid.UUID, search: SearchText = "") -> Response:
+async def submit_decision(context: Context, id: uuid.UUID, search: Search) -> Response:
     """Decide, then open the next pending profile that matches the queue's `search`."""
     form = await KycDecisionForm.read_submitted(context.request)
     if form.validate():
@@ -89,10 +86,10 @@ async def render_review(context: Context, kyc_id: uuid.UUID, form: KycDecisionFo
     )
 
 
-async def get_next_url(context: Context, kyc_id: uuid.UUID, search: str) -> str:
+async def get_next_url(context: Context, kyc_id: uuid.UUID, search: Search) -> str:
     profile = await get_profile(context.session, kyc_id)
     next_id = await find_next_pending_id(context.session, profile, search)
     if next_id is None:
         return "/console/kyc"
-    query = f"?{urlencode({'search': search})}" if search else ""
+    query = f"?{urlencode({'search': search.text})}" if search.text else ""
     return f"/console/kyc/{next_id}{query}"

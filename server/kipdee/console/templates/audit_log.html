@@ -31,24 +31,28 @@
   <form class="search">
     {% call filter_select("staff_id", _("Staff member")) %}
       {% for member in members.values() %}
-        <option value="{{ member.id }}" {% if member.id == filters.get("staff_id") %}selected{% endif %}>{{ member.name }}</option>
+        <option value="{{ member.id }}" {% if member.id == filters.staff_id %}selected{% endif %}>{{ member.name }}</option>
       {% endfor %}
     {% endcall %}
     {% call filter_select("action", _("Action")) %}
       {% for action in actions %}
-        <option value="{{ action }}" {% if action == filters.get("action") %}selected{% endif %}>{{ action|label }}</option>
+        <option value="{{ action }}" {% if action == filters.action %}selected{% endif %}>{{ action|label }}</option>
       {% endfor %}
     {% endcall %}
-    <input type="hidden" name="record_id" value="{{ filters.get('record_id', '') }}">
+    <div class="field">
+      <label for="end_date">{{ _("On or before") }}</label>
+      <div class="control"><input type="date" id="end_date" name="end_date" value="{{ filters.end_date }}"></div>
+    </div>
+    <input type="hidden" name="record_id" value="{{ filters.record_id }}">
     <button class="button tone-primary">{{ _("Filter") }}</button>
-    {% if filters %}<a class="button" href="/console/audit-log">{{ _("Clear") }}</a>{% endif %}
+    {% if filters.model_dump(exclude_defaults=true) %}<a class="button" href="/console/audit-log">{{ _("Clear") }}</a>{% endif %}
   </form>
-  {% if "record_id" in filters %}
+  {% if filters.record_id %}
     {% call ui.banner("primary") %}{{ _("Showing only record %(id)s.", id=filters.record_id) }}{% endcall %}
   {% endif %}
-  {% if page.items %}
+  {% if page.entries %}
     {% call lists.table([_("Date"), _("Staff member"), _("Action"), _("Record")]) %}
-      {% for entry in page.items %}
+      {% for entry in page.entries %}
         <tr>
           {{ lists.time_cell(entry.created_at) }}
           <td>{{ members[entry.staff_id].name if entry.staff_id else _("Server command") }}</td>
@@ -62,7 +66,10 @@
         </tr>
       {% endfor %}
     {% endcall %}
-    {{ lists.pagination(page) }}
+    {% if page.has_older_entries %}
+      {% set url = request.url.include_query_params(before_id=page.entries[-1].id) %}
+      <a class="button" href="?{{ url.query }}">{{ _("Older entries") }}</a>
+    {% endif %}
   {% else %}
     {{ ui.empty_state("history", _("No entries"), _("Try another staff member or action.")) }}
   {% endif %}

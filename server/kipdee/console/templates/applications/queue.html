@@ -5,9 +5,11 @@
 {% block subheading %}{{ _("Oldest first. The export holds every page of the list below.") }}{% endblock %}
 
 {% block header_actions %}
-<a class="button tone-primary" href="/console/applications/export?{{ {'status': status, 'search': search}|urlencode }}">
-  {{ ui.icon("tray-arrow-down") }}{{ _("Export CSV") }}
-</a>
+{% if page.items %}
+  <a class="button tone-primary" href="/console/applications/export?{{ {'status': status, 'search': search.text}|urlencode }}">
+    {{ ui.icon("tray-arrow-down") }}{{ _("Export CSV") }}
+  </a>
+{% endif %}
 {% endblock %}
 
 {% block table %}

@@ -4,7 +4,7 @@
 {% block subheading %}{{ _("Oldest first. A customer cannot apply until you approve their identity.") }}{% endblock %}
 
 {% block table %}
-{% set query = "?" ~ {"search": search}|urlencode if search else "" %}
+{% set query = "?" ~ {"search": search.text}|urlencode if search.text else "" %}
 {% call lists.table([_("Customer"), _("Type"), _("Document"), _("Date submitted"), _("Status")]) %}
   {% for user_id in page.items %}
     {% set profile = customers[user_id].profile %}

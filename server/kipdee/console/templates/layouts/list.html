@@ -7,7 +7,7 @@
   <form class="search" role="search">
     <div class="control">
       {{ ui.icon("magnify") }}
-      <input type="search" name="search" value="{{ search }}" maxlength="254" autocomplete="off"
+      <input type="search" name="search" value="{{ search.text }}" maxlength="254" autocomplete="off"
         aria-label="{{ _('Search') }}"
         placeholder="{{ _('Name, phone, email, reference or document number') }}">
     </div>
@@ -17,7 +17,7 @@
   {% if statuses %}
     <nav class="chips" aria-label="{{ _('Status') }}">
       {% for option in statuses %}
-        <a href="?{{ {'status': option, 'search': search}|urlencode }}"
+        <a href="?{{ {'status': option, 'search': search.text}|urlencode }}"
           {% if option == status %}aria-current="true"{% endif %}>{{ option|label }}</a>
       {% endfor %}
     </nav>
@@ -25,7 +25,9 @@
   {% if page.items %}
     {% block table %}{% endblock %}
     {{ lists.pagination(page) }}
-  {% elif search %}
+  {% elif search.is_too_broad %}
+    {{ ui.empty_state("account-multiple-outline", _("Too many customers match"), _("Type more of the name or number.")) }}
+  {% elif search.text %}
     {% call ui.empty_state("magnify", _("No matches"), _("Check the spelling, or try another status or detail.")) %}
       <a class="button tone-primary" href="{{ request.url.path }}">{{ _("Clear the search") }}</a>
     {% endcall %}
