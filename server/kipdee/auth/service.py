@@ -18,7 +18,12 @@ from kipdee.auth.schemas import (
     TokensRead,
 )
 from kipdee.auth.sessions import revoke_auth_sessions, start_auth_session
-from kipdee.auth.users import find_user, get_identifier_values, lock_active_user
+from kipdee.auth.users import (
+    find_user,
+    get_identifier_values,
+    lock_active_user,
+    lock_challenge_user,
+)
 from kipdee.errors import (
     AuthenticationError,
     ConflictError,
@@ -86,11 +91,11 @@ async def start_password_reset(session: AsyncSession, identifier: str) -> Challe
 
 
 async def complete_password_reset(session: AsyncSession, answer: PasswordResetAnswer) -> TokensRead:
+    # A deletion also locks the user before their challenges; the other order can deadlock.
+    user = await lock_challenge_user(session, answer.challenge_id)
     challenge = await complete_challenge(session, answer, ChallengePurpose.PASSWORD_RESET)
-    user = await find_user(session, challenge.identifier)
     if user is None:
         raise NotFoundError(f"user of challenge_id={challenge.id}")
-    user = await lock_active_user(session, user.id)
     user.hashed_password = await hash_password(answer.new_password)
     await revoke_auth_sessions(session, AuthSession.user_id == user.id)
     await clear_hits(session, WRONG_PASSWORD_LIMIT, challenge.identifier)

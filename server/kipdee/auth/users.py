@@ -3,7 +3,7 @@ import uuid
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kipdee.auth.models import User
+from kipdee.auth.models import Challenge, User
 from kipdee.database import add_row_lock
 from kipdee.errors import AuthenticationError, ErrorCode
 
@@ -23,3 +23,9 @@ async def lock_active_user(session: AsyncSession, user_id: uuid.UUID) -> User:
     if user is None:
         raise AuthenticationError(ErrorCode.ACCOUNT_DELETED, f"user_id={user_id} is deleted")
     return user
+
+
+async def lock_challenge_user(session: AsyncSession, challenge_id: uuid.UUID) -> User | None:
+    identifier = select(Challenge.identifier).filter_by(id=challenge_id).scalar_subquery()
+    statement = select(User).where((User.email == identifier) | (User.phone == identifier))
+    return await session.scalar(add_row_lock(statement))

@@ -1,9 +1,10 @@
 import pytest
 
+from kipdee.auth.users import lock_active_user
 from kipdee.database import open_session
+from kipdee.deletion.completion import close_account
 from tests.support.auth import (
     NEW_PASSWORD,
-    close_account,
     get_account,
     post_forgot,
     post_login,
@@ -12,7 +13,7 @@ from tests.support.auth import (
     start_password_reset,
 )
 from tests.support.factory import PASSWORD
-from tests.support.locks import commit_when_blocking
+from tests.support.locks import start_blocked_task
 from tests.support.outbox import deliver_messages
 from tests.support.responses import get_error, get_field_errors
 
@@ -38,10 +39,15 @@ async def test_forgot_sends_nothing_to_an_unknown_identifier(client, engine):
     assert await deliver_messages(engine) == []
 
 
-async def test_reset_signs_in(client, reset_answer):
-    tokens = (await client.post("/auth/reset", json=reset_answer)).json()
+@pytest.mark.usefixtures("customer")
+@pytest.mark.parametrize("identifier", ["+8562055551234", "noy@example.com"])
+async def test_reset_signs_in_the_owner_of_the_identifier(client, engine, factory, identifier):
+    owner = await factory.create_customer(identifier)
+    answer = await start_password_reset(client, engine, identifier)
 
-    assert (await get_account(client, tokens["accessToken"])).status_code == 200
+    tokens = (await client.post("/auth/reset", json=answer)).json()
+
+    assert (await get_account(client, tokens["accessToken"])).json()["id"] == str(owner.user_id)
 
 
 @pytest.mark.parametrize(("password", "expected_status"), [(NEW_PASSWORD, 200), (PASSWORD, 401)])
@@ -99,10 +105,9 @@ async def test_reset_refuses_an_account_that_a_concurrent_deletion_closes(
     client, engine, customer, reset_answer
 ):
     async with open_session(engine) as session:
-        await close_account(session, customer.user_id)
+        user = await lock_active_user(session, customer.user_id)
+        reset = await start_blocked_task(session, client.post("/auth/reset", json=reset_answer))
 
-        response = await commit_when_blocking(
-            session, client.post("/auth/reset", json=reset_answer)
-        )
+        await close_account(session, user)
 
-    assert get_error(response) == (401, "account_deleted")
+    assert get_error(await reset) == (404, "not_found")
