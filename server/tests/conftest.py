@@ -1,3 +1,4 @@
+from contextlib import AsyncExitStack
 from datetime import timedelta
 
 import pytest
@@ -44,6 +45,20 @@ async def engine(app):
     async with app.state.engine.begin() as connection:
         await connection.execute(EMPTY_TABLES)
     return app.state.engine
+
+
+@pytest.fixture
+async def full_pool(engine):
+    """Fill the pool with new connections, so that parallel requests overlap.
+
+    Otherwise the request on the one open connection commits before the others have connected.
+    """
+    await engine.dispose()
+    async with AsyncExitStack() as stack:
+        for _ in range(engine.pool.size()):
+            await stack.enter_async_context(engine.connect())
+    yield
+    await engine.dispose()
 
 
 @pytest.fixture

@@ -150,6 +150,7 @@ async def test_item_names_only_the_applications_that_lock_it(factory, customer, 
     assert item["lockingApplications"] == expected
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_25_edits_against_25_submits_have_one_winner(customer, linked_draft, item):
     pairs = await asyncio.gather(
         *(

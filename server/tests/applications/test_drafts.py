@@ -128,6 +128,7 @@ async def test_create_with_the_id_of_a_submitted_application_is_refused(factory,
     assert get_error(response) == (409, "application_locked")
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_creates_with_one_id_store_one_draft(customer, product):
     draft_id = str(uuid.uuid4())
 
@@ -147,6 +148,7 @@ async def test_201st_application_is_refused(engine, customer, product, draft):
     assert get_error(response) == (409, "application_limit_reached")
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_parallel_creates_stop_at_200_applications(engine, customer, product, draft):
     await copy_row(engine, LoanApplication, draft["id"], 198)
 

@@ -142,6 +142,7 @@ async def test_repeated_submit_returns_the_current_record(factory, customer, sta
     assert response.json() == application
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_submits_record_one_event(customer, draft):
     responses = await asyncio.gather(*(post_submit(customer, draft) for _ in range(50)))
 

@@ -72,6 +72,7 @@ async def test_approval_is_refused_after_a_concurrent_withdraw(
     assert not is_approved
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_25_withdraws_against_25_approvals_have_one_winner(
     engine, customer, application, decision
 ):

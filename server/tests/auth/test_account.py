@@ -1,11 +1,12 @@
 import pytest
 
+from kipdee.auth.users import lock_active_user
 from kipdee.database import open_session
+from kipdee.deletion.completion import close_account
 from kipdee.outbox.templates import PASSWORD_RESET_CODE
 from tests.support.auth import (
     NEW_PASSWORD,
     WRONG_PASSWORD,
-    close_account,
     post_forgot,
     post_login,
     post_wrong_passwords,
@@ -44,7 +45,7 @@ async def test_reset_code_is_sent_in_the_stored_language(client, engine, custome
 
 async def test_write_is_refused_when_a_concurrent_deletion_closes_the_account(engine, customer):
     async with open_session(engine) as session:
-        await close_account(session, customer.user_id)
+        await close_account(session, await lock_active_user(session, customer.user_id))
 
         response = await commit_when_blocking(
             session, customer.patch("/me", json={"language": "lo"})

@@ -126,6 +126,7 @@ async def test_correct_code_is_refused_after_5_wrong_attempts(client, answer):
     assert get_error(response) == (400, "code_attempts_exhausted")
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_guesses_get_5_attempts(client, answer):
     responses = await asyncio.gather(
         *(client.post("/auth/verify", json=replace_code(answer)) for _ in range(50))
@@ -137,6 +138,15 @@ async def test_50_parallel_guesses_get_5_attempts(client, answer):
 
 async def test_resend_is_refused_for_60_seconds(client, answer, advance_clock):
     advance_clock(seconds=45)
+
+    response = await post_resend(client, answer)
+
+    assert get_error(response) == (429, "rate_limited")
+
+
+async def test_resend_restarts_the_delay(client, answer, advance_clock):
+    advance_clock(seconds=60)
+    (await post_resend(client, answer)).raise_for_status()
 
     response = await post_resend(client, answer)
 
@@ -237,6 +247,7 @@ async def test_code_message_limit_does_not_affect_another_identifier(client):
     assert response.status_code == 200
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_requests_get_5_code_messages(client, customer):
     responses = await asyncio.gather(*(post_forgot(client, customer.identifier) for _ in range(50)))
 

@@ -134,6 +134,7 @@ async def test_verify_reports_a_completed_challenge(client, answer):
     assert get_error(response) == (409, "challenge_completed")
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_verifications_create_one_user(client, engine):
     answers = [await start_registration(client, engine) for _ in range(5)]
 

@@ -3,8 +3,10 @@ import asyncio
 import jwt
 import pytest
 
+from kipdee.auth.users import lock_active_user
 from kipdee.database import open_session
-from tests.support.auth import close_account, get_account, post_refresh
+from kipdee.deletion.completion import close_account
+from tests.support.auth import get_account, post_refresh
 from tests.support.responses import get_error
 
 
@@ -80,6 +82,7 @@ async def test_older_generation_revokes_the_session(client, customer):
     assert (await get_account(client, third_tokens["accessToken"])).status_code == 401
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_refreshes_get_the_same_refresh_token(client, customer):
     results = await asyncio.gather(
         *(rotate_tokens(client, customer.tokens.refresh_token) for _ in range(50))
@@ -143,7 +146,7 @@ async def test_repeated_logout_returns_204(customer):
 
 async def test_refresh_reports_a_deleted_account(client, engine, customer):
     async with open_session(engine) as session:
-        await close_account(session, customer.user_id)
+        await close_account(session, await lock_active_user(session, customer.user_id))
 
     response = await post_refresh(client, customer.tokens.refresh_token)
 

@@ -76,6 +76,7 @@ async def test_limit_applies_to_an_unknown_identifier(client):
     assert get_error(response) == (429, "rate_limited")
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_wrong_passwords_get_10_attempts(client, customer):
     responses = await asyncio.gather(
         *(post_login(client, customer.identifier, WRONG_PASSWORD) for _ in range(50))

@@ -1,6 +1,8 @@
 import asyncio
 import uuid
 
+import pytest
+
 from kipdee.collateral.models import Collateral
 from tests.support.collateral import (
     create_collateral_body,
@@ -28,6 +30,7 @@ async def test_create_with_an_existing_id_updates_that_item(customer, item):
     assert (await customer.get("/collateral")).json() == [item | {"description": "Orchard"}]
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_creates_with_one_id_store_one_item_and_event(customer):
     body = await create_collateral_body(customer, id=str(uuid.uuid4()))
 
@@ -46,6 +49,7 @@ async def test_201st_item_is_refused(engine, customer, item):
     assert get_error(response) == (409, "collateral_limit_reached")
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_parallel_creates_stop_at_200_items(engine, customer, item):
     await copy_row(engine, Collateral, item["id"], 198)
     body = await create_collateral_body(customer)

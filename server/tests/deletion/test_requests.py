@@ -1,5 +1,7 @@
 import asyncio
 
+import pytest
+
 from tests.support.responses import count_status_codes, get_error
 
 
@@ -25,6 +27,7 @@ async def test_second_request_returns_409(customer):
     assert get_error(response) == (409, "deletion_already_requested")
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_requests_open_one(customer):
     responses = await asyncio.gather(*(customer.post("/deletion-requests") for _ in range(50)))
 

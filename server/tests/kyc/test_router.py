@@ -4,6 +4,8 @@ from datetime import timedelta
 import pytest
 
 from kipdee.clock import get_local_date
+from kipdee.database import open_session
+from kipdee.kyc.service import find_kyc
 from tests.support.history import list_events
 from tests.support.kyc import create_kyc_body
 from tests.support.responses import get_error, get_field_errors
@@ -40,6 +42,17 @@ async def test_put_changes_the_kind_and_keeps_the_rejected_status(factory, custo
     profile = (await customer.put("/kyc", json=await create_kyc_body(customer, "business"))).json()
 
     assert (profile["kind"], profile["status"]) == ("business", "rejected")
+
+
+async def test_put_stores_normalized_values_for_search_and_duplicate_detection(engine, customer):
+    body = await create_kyc_body(customer, "business", document={"number": "PA-໐໑໒ 345"})
+
+    await customer.put("/kyc", json=body)
+
+    async with open_session(engine) as session:
+        profile = await find_kyc(session, customer.user_id)
+    assert profile.search_text == "phonthan minimart noy phommachanh"
+    assert profile.document.normalized_number == "pa012345"
 
 
 async def test_repeated_put_keeps_one_profile(factory, customer):
@@ -95,6 +108,7 @@ async def test_repeated_submit_returns_the_current_profile(factory, customer, st
     assert response.json() == profile
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_submits_record_one_event(factory, customer):
     profile = await factory.create_kyc(customer, "draft")
 

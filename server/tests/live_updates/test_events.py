@@ -2,7 +2,6 @@
 
 import asyncio
 import json
-import re
 from contextlib import AsyncExitStack
 
 import pytest
@@ -14,9 +13,9 @@ from kipdee.collateral.decisions import reject_collateral
 from kipdee.collateral.models import Collateral
 from kipdee.console.authentication import TOKEN_COOKIE
 from kipdee.database import open_session
-from kipdee.kyc.models import KycProfile
 from kipdee.staff.sessions import start_staff_session
 from tests.support.auth import NEW_PASSWORD
+from tests.support.console import get_hidden_fields
 from tests.support.factory import PASSWORD
 
 TIMEOUT_SECONDS = 30
@@ -77,13 +76,11 @@ async def approve_kyc_in_console(factory, worker, profile):
     officer = await factory.create_staff()
     async with open_session(factory.engine) as session:
         token = start_staff_session(session, officer.id, is_totp_verified=True)
-        version = (await session.get_one(KycProfile, profile["id"])).version
     worker.cookies[TOKEN_COOKIE] = token
     page = await worker.get(f"/console/kyc/{profile['id']}")
     # Copying the cookies drops their Secure flag, which would keep them off plain HTTP.
     worker.cookies = dict(worker.cookies)
-    csrf_token = re.search(r'name="csrf_token"[^>]* value="(.+?)"', page.text)[1]
-    form = {"csrf_token": csrf_token, "version": version, "action": "approve"}
+    form = get_hidden_fields(page) | {"action": "approve"}
     assert (await worker.post(page.url, data=form)).is_redirect
 
 

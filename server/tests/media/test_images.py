@@ -3,7 +3,7 @@ import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, ImageOps
+from PIL import ExifTags, Image, ImageOps, TiffTags
 
 from kipdee.errors import PayloadTooLargeError, UnsupportedMediaTypeError
 from kipdee.media.images import process_photo
@@ -20,6 +20,10 @@ def create_exif(orientation=1):
     exif[ExifTags.Base.Make] = "PRIVATE"
     exif.get_ifd(ExifTags.IFD.GPSInfo)[ExifTags.GPS.GPSLatitude] = (17.0, 58.0, 0.0)
     return exif.tobytes()
+
+
+def pack_tag(tag, value_type):
+    return struct.pack(">HH", tag, value_type)
 
 
 def create_noise(size):
@@ -70,14 +74,34 @@ def test_photo_is_stored_upright(orientation):
 
 
 def test_photo_with_a_mistyped_exif_tag_is_stored_upright():
-    text_tag, integer_tag = (
-        struct.pack(">H", tag) for tag in (ExifTags.Base.Make, ExifTags.Base.ImageWidth)
+    exif = create_exif(orientation=6).replace(
+        pack_tag(ExifTags.Base.Make, TiffTags.ASCII),
+        pack_tag(ExifTags.Base.ImageWidth, TiffTags.ASCII),
     )
-    exif = create_exif(orientation=6).replace(text_tag, integer_tag)
 
     photo = process_photo(create_image((64, 48), exif=exif))
 
     assert open_image(photo.full).size == (48, 64)
+
+
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
+@pytest.mark.parametrize(
+    "exif",
+    [
+        pytest.param(b"Exif\0\0not a TIFF header", id="invalid_header"),
+        pytest.param(create_exif()[:12], id="truncated_header"),
+        pytest.param(
+            create_exif().replace(
+                pack_tag(ExifTags.Base.Orientation, TiffTags.SHORT),
+                pack_tag(ExifTags.Base.Orientation, TiffTags.RATIONAL),
+            ),
+            id="orientation_outside_the_file",
+        ),
+    ],
+)
+def test_photo_with_an_unreadable_orientation_is_refused(exif):
+    with pytest.raises(UnsupportedMediaTypeError):
+        process_photo(create_image(exif=exif, dpi=(72, 72)))
 
 
 @pytest.mark.parametrize(

@@ -147,6 +147,7 @@ async def test_upload_returns_400_for_a_malformed_form(customer, request_options
     assert get_error(response) == (400, "bad_request")
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_parallel_uploads_of_the_same_bytes_get_one_key(engine, customer):
     keys = await asyncio.gather(*(upload_photo(customer) for _ in range(10)))
 
@@ -195,6 +196,16 @@ async def test_user_gets_200_uploads_a_day(
     response = await post_photo(await factory.sign_in(customer), create_image())
 
     assert response.status_code == expected_status
+
+
+async def test_refused_file_counts_towards_the_limit(engine, customer):
+    await upload_photo(customer)
+    await set_hit_count(engine, 199)
+    await post_photo(customer, UNSUPPORTED_FILES["png"])
+
+    response = await post_photo(customer, create_image())
+
+    assert get_error(response) == (429, "rate_limited")
 
 
 async def test_upload_limit_is_per_user(factory, engine, customer):

@@ -28,6 +28,7 @@ async def count_admitted_hits(engine, hit_count):
     return delays.count(0)
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_50_parallel_hits_admit_max_hit_count(engine):
     assert await count_admitted_hits(engine, 50) == 5
 

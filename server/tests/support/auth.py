@@ -1,7 +1,3 @@
-from sqlalchemy import update
-
-from kipdee.auth.models import AuthSession, User
-from kipdee.auth.sessions import revoke_auth_sessions
 from kipdee.institution.privacy_notice import PRIVACY_NOTICE
 from tests.support.factory import PASSWORD
 from tests.support.outbox import receive_code
@@ -59,10 +55,3 @@ async def post_refresh(client, refresh_token):
 
 async def get_account(client, access_token):
     return await client.get("/me", headers={"Authorization": f"Bearer {access_token}"})
-
-
-async def close_account(session, user_id):
-    """Leave the user's rows as a completed deletion does."""
-    values = {"is_active": False, "email": None, "phone": None, "hashed_password": None}
-    await session.execute(update(User).filter_by(id=user_id).values(values))
-    await revoke_auth_sessions(session, AuthSession.user_id == user_id)
