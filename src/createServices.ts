@@ -31,7 +31,8 @@ export function createServices({
   httpAdapter,
   openWebSocket = url => new WebSocket(url),
 }: ServicesOptions) {
-  const { fileTransfer, photoFiles, secureStorage, storage } = device;
+  const { fileTransfer, photoFiles, photoPicker, secureStorage, storage } =
+    device;
 
   const sendRequest = createRequestSender(apiBaseUrl, httpAdapter);
   const tokenManager = createTokenManager({
@@ -58,11 +59,22 @@ export function createServices({
   );
   const account = createAccountStore(persistence);
   const drafts = createDrafts(persistence);
-  const uploadQueue = createUploadQueue({ api, photoFiles, persistence });
-  const photos = createPhotos({ api, photoFiles, uploadQueue });
+  const uploadQueue = createUploadQueue({
+    api,
+    photoFiles,
+    persistence,
+    tokenManager,
+  });
+  const photos = createPhotos({
+    api,
+    photoFiles,
+    photoPicker,
+    tokenManager,
+    uploadQueue,
+  });
   const lock = createLock(tokenManager.dropTokensFromMemory);
 
-  const passwordHashes = createPasswordHashStorage(secureStorage);
+  const passwordHashes = createPasswordHashStorage(secureStorage, tokenManager);
   const sessionOptions = {
     api,
     account,

@@ -56,7 +56,7 @@ export function usePhotoPicker(
   maxCount: number,
   onPicked: (photoIds: string[]) => void,
 ) {
-  const { device, uploadQueue } = useServices();
+  const { photos } = useServices();
   const [isPicking, setIsPicking] = useState(false);
   const [failure, setFailure] = useState<PhotoPickFailure | null>(null);
 
@@ -64,10 +64,9 @@ export function usePhotoPicker(
     Keyboard.dismiss();
     setFailure(null);
     setIsPicking(true);
-    const result = await device.photoPicker.pickPhotos(source, maxCount);
+    const result = await photos.pickPhotos(source, maxCount);
     setIsPicking(false);
     if (result.status === 'picked') {
-      uploadQueue.addPhotos(result.fileNames);
       onPicked(result.fileNames);
     } else if (result.status !== 'cancelled') {
       setFailure({ source, status: result.status });

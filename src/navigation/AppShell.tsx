@@ -16,6 +16,7 @@ const AppShell = () => {
   const { account, lock } = useServices();
   const { colors } = useTheme();
   const isSignedIn = useStore(account, state => state.isSignedIn);
+  const userId = useStore(account, state => state.userId);
   const isLocked = useIsLocked();
   const isUpdateRequired = useIsUpdateRequired();
   const isCovered = isLocked || isUpdateRequired;
@@ -30,7 +31,7 @@ const AppShell = () => {
       onStartShouldSetResponderCapture={handleTouchCapture}
       style={[styles.shell, { backgroundColor: colors.background }]}
     >
-      <OverlayHost key={String(isSignedIn)} isHidden={isCovered}>
+      <OverlayHost key={isSignedIn ? userId : 'guest'} isHidden={isCovered}>
         {isSignedIn ? <CustomerNavigator /> : <GuestNavigator />}
         <ToastHost />
       </OverlayHost>

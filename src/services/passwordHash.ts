@@ -1,6 +1,7 @@
 import { pbkdf2Async } from '@noble/hashes/pbkdf2.js';
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, randomBytes } from '@noble/hashes/utils.js';
+import type { TokenManager } from './api/tokens';
 import type { KeyValueStorage } from './device/types';
 
 const STORAGE_KEY = 'passwordHash';
@@ -25,7 +26,10 @@ export async function hashPassword(
 }
 
 /** Keeps the hash of the last accepted password, so that unlocking works offline. */
-export function createPasswordHashStorage(secureStorage: KeyValueStorage) {
+export function createPasswordHashStorage(
+  secureStorage: KeyValueStorage,
+  { bindToSession }: TokenManager,
+) {
   const deleteHash = () => secureStorage.removeItem(STORAGE_KEY);
 
   /** Without a stored hash the server checks the password, so a failed write leaves none. */
@@ -35,12 +39,16 @@ export function createPasswordHashStorage(secureStorage: KeyValueStorage) {
   async function checkPassword(
     password: string,
   ): Promise<'match' | 'mismatch' | 'unavailable'> {
-    const json = await secureStorage.getItem(STORAGE_KEY).catch(() => null);
+    const json = await bindToSession(
+      secureStorage.getItem(STORAGE_KEY).catch(() => null),
+    );
     if (json === null) {
       return 'unavailable';
     }
     const storedHash: PasswordHash = JSON.parse(json);
-    const { digest } = await hashPassword(password, storedHash.salt);
+    const { digest } = await bindToSession(
+      hashPassword(password, storedHash.salt),
+    );
     const isMatch = digest === storedHash.digest;
     const failureCount = isMatch ? 0 : storedHash.failureCount + 1;
     if (failureCount >= MAX_FAILURE_COUNT) {

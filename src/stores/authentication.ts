@@ -18,13 +18,17 @@ export function createAuthentication(
   { api, account, lock, passwordHashes, tokenManager }: SessionOptions,
   session: Session,
 ) {
+  const { bindToSession } = tokenManager;
+
   /** Hashes `password` during `request`, and stores the hash if the server accepts it. */
   async function savePasswordOnSuccess<Result>(
     password: string,
     request: Promise<Result>,
   ): Promise<Result> {
-    const [result, hash] = await Promise.all([request, hashPassword(password)]);
-    await passwordHashes.saveHash(hash);
+    const [result, hash] = await bindToSession(
+      Promise.all([request, hashPassword(password)]),
+    );
+    await bindToSession(passwordHashes.saveHash(hash));
     return result;
   }
 
@@ -72,13 +76,15 @@ export function createAuthentication(
       { id, identifier }: Challenge,
       code: string,
     ): Promise<void> {
-      const tokens = await api.completeRegistration({ challengeId: id, code });
+      const tokens = await bindToSession(
+        api.completeRegistration({ challengeId: id, code }),
+      );
       await session.startSession(tokens, identifier, true);
     },
 
     async startPasswordReset(identifier: string): Promise<void> {
       saveChallenge(
-        await api.startPasswordReset(identifier),
+        await bindToSession(api.startPasswordReset(identifier)),
         'passwordReset',
         identifier,
       );
@@ -102,7 +108,11 @@ export function createAuthentication(
     },
 
     async resendCode({ id, purpose, identifier }: Challenge): Promise<void> {
-      saveChallenge(await api.resendCode(id), purpose, identifier);
+      const challenge = await api.resendCode(id);
+      // The user can enter or abandon the code during the request.
+      if (account.getState().challenge?.id === id) {
+        saveChallenge(challenge, purpose, identifier);
+      }
     },
 
     changePassword: (body: PasswordUpdate) =>

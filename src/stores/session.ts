@@ -76,6 +76,7 @@ export function createSession({
       isNewAccount = false,
     ): Promise<void> {
       if (tokens.userId !== account.getState().userId) {
+        account.setState({ biometricUnlock: 'unasked' });
         await Promise.all([
           tokenManager.deleteTokens(),
           queryCache.deleteCustomerQueries(),

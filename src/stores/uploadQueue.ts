@@ -5,6 +5,7 @@ import {
   type ApiErrorCode,
 } from '../services/api/ApiError';
 import type { Api } from '../services/api/createApi';
+import type { TokenManager } from '../services/api/tokens';
 import type { PhotoFiles, Unsubscribe } from '../services/device/types';
 import { calculateBackoffDelay } from '../utils/backoff';
 import type { Persistence } from './persistence';
@@ -35,6 +36,7 @@ interface UploadQueueOptions {
   api: Api;
   photoFiles: PhotoFiles;
   persistence: Persistence;
+  tokenManager: TokenManager;
 }
 
 export function isUploadPending(upload: Upload | undefined): boolean {
@@ -46,6 +48,7 @@ export function createUploadQueue({
   api,
   photoFiles,
   persistence,
+  tokenManager,
 }: UploadQueueOptions) {
   const store = persistence.createPersistedStore<{ uploads: Upload[] }>(
     'uploads',
@@ -160,7 +163,7 @@ export function createUploadQueue({
   ): Promise<Result> {
     async function uploadAndSend(): Promise<Result> {
       while (photoIds.map(findUpload).some(isUploadPending)) {
-        await uploadNext();
+        await tokenManager.bindToSession(uploadNext());
       }
       return send(getStorageKey);
     }
@@ -212,6 +215,7 @@ export function createUploadQueue({
 
     clearQueue(): void {
       store.setState({ uploads: [] });
+      progressStore.setState({ failureCount: 0 });
       abortController.abort();
     },
   };

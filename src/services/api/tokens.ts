@@ -15,6 +15,15 @@ function isUnauthorized(error: unknown): error is ApiError {
   return error instanceof ApiError && error.details.status === 401;
 }
 
+function assertSessionActive(sessionSignal: AbortSignal): void {
+  if (sessionSignal.aborted) {
+    throw new ApiError(
+      'unauthenticated',
+      'the session ended during the operation',
+    );
+  }
+}
+
 /** Owns the tokens and the one refresh that requests, uploads and the WebSocket share. */
 export function createTokenManager({
   secureStorage,
@@ -25,16 +34,15 @@ export function createTokenManager({
   let waiters: (() => void)[] = [];
   let activeRefresh: Promise<void> | null = null;
   let hasUnsavedTokens = false;
-  // Increments at sign-out, so that no request outlives the session that started it.
-  let currentSessionNumber = 0;
+  // Aborted and replaced when a session ends, so that nothing outlives the session that started it.
+  let sessionController = new AbortController();
 
-  function assertCurrentSession(sessionNumber: number): void {
-    if (sessionNumber !== currentSessionNumber) {
-      throw new ApiError(
-        'unauthenticated',
-        'the session ended during the request',
-      );
-    }
+  const getSessionSignal = () => sessionController.signal;
+
+  /** Rejects, whatever the outcome of `promise`, if the session ends while it is pending. */
+  function bindToSession<Result>(promise: Promise<Result>): Promise<Result> {
+    const sessionSignal = getSessionSignal();
+    return promise.finally(() => assertSessionActive(sessionSignal));
   }
 
   function setTokens(newTokens: TokensRead | null): void {
@@ -44,11 +52,13 @@ export function createTokenManager({
   }
 
   /** Stays pending while the app is locked. */
-  async function waitForTokens(sessionNumber: number): Promise<TokensRead> {
-    assertCurrentSession(sessionNumber);
+  async function waitForTokens(
+    sessionSignal: AbortSignal,
+  ): Promise<TokensRead> {
+    assertSessionActive(sessionSignal);
     while (!tokens) {
       await new Promise<void>(resolve => waiters.push(resolve));
-      assertCurrentSession(sessionNumber);
+      assertSessionActive(sessionSignal);
     }
     return tokens;
   }
@@ -70,19 +80,19 @@ export function createTokenManager({
   }
 
   async function requestNewTokens({ refreshToken }: TokensRead): Promise<void> {
-    const sessionNumber = currentSessionNumber;
+    const sessionSignal = getSessionSignal();
     try {
       const newTokens = await sendRequest<TokensRead>({
         method: 'POST',
         url: '/auth/refresh',
         data: { refreshToken },
       });
-      assertCurrentSession(sessionNumber);
+      assertSessionActive(sessionSignal);
       // A lock during the request has dropped the tokens, and they stay out of memory.
       tokens &&= newTokens;
       await writeTokens(newTokens);
     } catch (error) {
-      assertCurrentSession(sessionNumber);
+      assertSessionActive(sessionSignal);
       if (isUnauthorized(error)) {
         await onRefreshRefused(error);
       }
@@ -92,9 +102,9 @@ export function createTokenManager({
 
   async function refreshTokens(
     refusedAccessToken: string,
-    sessionNumber: number,
+    sessionSignal: AbortSignal,
   ): Promise<void> {
-    const currentTokens = await waitForTokens(sessionNumber);
+    const currentTokens = await waitForTokens(sessionSignal);
     if (currentTokens.accessToken === refusedAccessToken) {
       activeRefresh ??= requestNewTokens(currentTokens).finally(() => {
         activeRefresh = null;
@@ -107,30 +117,32 @@ export function createTokenManager({
   async function sendWithToken<Result>(
     send: (accessToken: string) => Promise<Result>,
   ): Promise<Result> {
-    const sessionNumber = currentSessionNumber;
-    const { accessToken } = await waitForTokens(sessionNumber);
-    const result = await send(accessToken).catch(async (error: unknown) => {
+    const sessionSignal = getSessionSignal();
+    const { accessToken } = await waitForTokens(sessionSignal);
+    const response = send(accessToken).catch(async (error: unknown) => {
       if (!isUnauthorized(error)) {
         throw error;
       }
-      await refreshTokens(accessToken, sessionNumber);
-      return send((await waitForTokens(sessionNumber)).accessToken);
+      await refreshTokens(accessToken, sessionSignal);
+      return send((await waitForTokens(sessionSignal)).accessToken);
     });
-    assertCurrentSession(sessionNumber);
-    return result;
+    // A late error is dropped too, because callers answer some errors with another request.
+    return response.finally(() => assertSessionActive(sessionSignal));
   }
 
   return {
+    bindToSession,
+    getSessionSignal,
     sendWithToken,
 
     async saveTokens(newTokens: TokensRead): Promise<void> {
-      await writeTokens(newTokens);
+      await bindToSession(writeTokens(newTokens));
       setTokens(newTokens);
     },
 
     /** Loads the stored tokens into memory, and returns whether there are any. */
     async restoreTokens(): Promise<boolean> {
-      setTokens(await readTokens());
+      setTokens(await bindToSession(readTokens()));
       return tokens !== null;
     },
 
@@ -142,10 +154,11 @@ export function createTokenManager({
       }
     },
 
-    /** Fails every pending request, and returns the deleted tokens. */
+    /** Fails everything that is bound to the session, and returns the deleted tokens. */
     async deleteTokens(): Promise<TokensRead | null> {
       const tokensInMemory = tokens;
-      currentSessionNumber += 1;
+      sessionController.abort();
+      sessionController = new AbortController();
       activeRefresh = null;
       setTokens(null);
       const deletedTokens = tokensInMemory ?? (await readTokens());
