@@ -1,4 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { ApiError, hasErrorCode } from '../services/api/ApiError';
 import type { Kyc } from '../services/api/kyc';
 import { queryKeys } from '../services/queryKeys';
@@ -39,6 +41,20 @@ export function createKycDraftSource(kyc: Kyc | null): DraftSource<'kyc'> {
     id: KYC_DRAFT_ID,
     initialValues: createKycFormValues(kyc),
   };
+}
+
+/** Deletes a draft that outlived its submission, as after a lost response to Submit. */
+export function useSubmittedKycDraftCleanup(): void {
+  const { drafts } = useServices();
+  const status = useKyc().data?.status;
+
+  useFocusEffect(
+    useCallback(() => {
+      if (status === 'pending' || status === 'approved') {
+        drafts.deleteDraft('kyc', KYC_DRAFT_ID);
+      }
+    }, [drafts, status]),
+  );
 }
 
 export function useSubmitKyc() {

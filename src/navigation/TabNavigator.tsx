@@ -2,6 +2,7 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
+import { useSubmittedKycDraftCleanup } from '../hooks/useKyc';
 import LoansScreen from '../screens/applications/LoansScreen';
 import CollateralListScreen from '../screens/collateral/CollateralListScreen';
 import HomeScreen from '../screens/home/HomeScreen';
@@ -13,13 +14,17 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 const renderTabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
 
-const TabNavigator = () => (
-  <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
-    <Tab.Screen name="Home" component={HomeScreen} />
-    <Tab.Screen name="Loans" component={LoansScreen} />
-    <Tab.Screen name="Collateral" component={CollateralListScreen} />
-    <Tab.Screen name="Profile" component={ProfileScreen} />
-  </Tab.Navigator>
-);
+const TabNavigator = () => {
+  useSubmittedKycDraftCleanup();
+
+  return (
+    <Tab.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Loans" component={LoansScreen} />
+      <Tab.Screen name="Collateral" component={CollateralListScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+};
 
 export default TabNavigator;
