@@ -21,8 +21,11 @@ export function regroupAmount(text: string, previousText: string): string {
   }
   const isCommaDeleted =
     digits === previousDigits && text.length < previousText.length;
-  const isDigitEdited =
-    isOneDigitLonger(digits, previousDigits) ||
-    isOneDigitLonger(previousDigits, digits);
-  return isCommaDeleted || isDigitEdited ? groupDigits(digits) : text;
+  const isDigitTyped =
+    isOneDigitLonger(digits, previousDigits) &&
+    text.length <= previousText.length + 1;
+  const isDigitDeleted = isOneDigitLonger(previousDigits, digits);
+  return isCommaDeleted || isDigitTyped || isDigitDeleted
+    ? groupDigits(digits)
+    : text;
 }

@@ -20,6 +20,11 @@ const TRANSIENT_CODES: ApiErrorCode[] = [
   'service_unavailable',
 ];
 
+const CODES_BY_STATUS: Partial<Record<number, ErrorCode>> = {
+  413: 'payload_too_large',
+  415: 'unsupported_media_type',
+};
+
 export class ApiError extends Error {
   readonly code: ApiErrorCode;
   readonly details: ApiErrorDetails;
@@ -63,7 +68,7 @@ export function createResponseError(status: number, body: unknown): ApiError {
     return new ApiError(code, message, { ...details, status });
   }
   // A proxy or the body size limit answers in HTML or plain text.
-  const code = status === 413 ? 'payload_too_large' : 'service_unavailable';
+  const code = CODES_BY_STATUS[status] ?? 'service_unavailable';
   return new ApiError(code, `status=${status} has no known error body`, {
     status,
   });
