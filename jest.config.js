@@ -1,3 +1,6 @@
+// At UTC+7 the local date differs from the UTC date until 07:00.
+process.env.TZ = 'Asia/Vientiane';
+
 module.exports = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/__tests__', '<rootDir>/src'],
