@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import type { LandCollateralRead } from '../../../src/services/api/schema';
+import {
+  fillField,
+  getButton,
+  getHeading,
+  openTab,
+  pressButton,
+  queryButton,
+} from '../../support/actions';
+import { renderSignedInApp } from '../../support/renderApp';
+import { buildCollateral } from '../../support/server/records';
+
+async function openCollateral(overrides?: Partial<LandCollateralRead>) {
+  const app = await renderSignedInApp({
+    collateral: [buildCollateral(overrides)],
+  });
+  await openTab('Collateral');
+  await pressButton('Rice field');
+  return app;
+}
+
+describe('an unlocked item', () => {
+  it('is edited in place and keeps its photos', async () => {
+    const { server } = await openCollateral();
+    await pressButton('Edit');
+    await fillField('Description', 'Orchard');
+
+    await pressButton('Save');
+
+    expect(server.records.collateral).toEqual([
+      buildCollateral({ description: 'Orchard' }),
+    ]);
+  });
+
+  it('warns that an edit needs a new verification', async () => {
+    await openCollateral({ status: 'verified' });
+
+    await pressButton('Edit');
+
+    expect(
+      screen.getByText(
+        'After a change, an officer must verify this item again.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('leaves the list when it is deleted', async () => {
+    await openCollateral();
+    await pressButton('Delete');
+
+    await pressButton('Yes, delete');
+
+    expect(getHeading('No collateral yet')).toBeOnTheScreen();
+  });
+});
+
+describe('a locked item', () => {
+  const lockingApplications = [{ id: 'application-1', reference: 'KD-100482' }];
+
+  it('names the application that locks it, in place of Edit and Delete', async () => {
+    await openCollateral({ lockingApplications });
+
+    expect(getButton('Used in application KD-100482')).toBeOnTheScreen();
+    expect(queryButton(/^(Edit|Delete)$/)).toBeNull();
+  });
+
+  it('is copied to a second item with the same details and photos', async () => {
+    const { server } = await openCollateral({ lockingApplications });
+    await pressButton('Make an editable copy');
+
+    await pressButton('Save');
+
+    expect(server.records.collateral).toEqual([
+      buildCollateral({ id: expect.any(String) }),
+      buildCollateral({ lockingApplications }),
+    ]);
+  });
+});
