@@ -123,6 +123,14 @@ test('Back loads the back of the document', async ({ page }) => {
   await expect(getPhoto(page)).toHaveJSProperty('naturalWidth', 800);
 });
 
+test('a photo that fails to load shows a warning', async ({ page }) => {
+  await page.route('**/console/photos/*', route => route.abort());
+
+  await openPendingProfile(page);
+
+  await expect(page.getByRole('alert')).toContainText('The photo did not load');
+});
+
 test('Rotate turns the photo by 90 degrees', async ({ page }) => {
   await openPendingProfile(page);
 

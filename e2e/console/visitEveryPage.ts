@@ -17,6 +17,7 @@ import {
   createApprovedCustomer,
   openConsole,
   openFirstMatch,
+  rejectCollateral,
   rejectKyc,
   startReview,
 } from '../support/console';
@@ -51,6 +52,12 @@ async function arrangePages(page: Page): Promise<Record<string, string>> {
   );
   await rejectKyc(page, duplicate.phone, { note: 'Please use daylight.' });
   await callApi(duplicate, 'POST', '/kyc/submit');
+  const rejectedItem = await addCollateral(duplicate);
+  await rejectCollateral(
+    page,
+    duplicate.phone,
+    'The title names someone else.',
+  );
   const openDeletion = await requestDeletion(duplicate);
 
   const closed = await registerCustomer();
@@ -78,6 +85,7 @@ async function arrangePages(page: Page): Promise<Record<string, string>> {
     'application-status-changed': `/console/applications/${approved.id}/reject`,
     'collateral-queue': '/console/collateral',
     'collateral-review': `/console/collateral/${collateral.id}`,
+    'collateral-rejected': `/console/collateral/${rejectedItem.id}`,
     customers: '/console/customers',
     customer: await findLinkUrl(
       page,

@@ -70,6 +70,10 @@ form[aria-busy] .button {
   background: var(--surface);
 }
 
+html:has(.actions.sticky) {
+  scroll-padding-bottom: 80px;
+}
+
 .segments {
   display: flex;
   flex-wrap: wrap;

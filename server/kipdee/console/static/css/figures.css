@@ -40,6 +40,7 @@
 .chart {
   display: grid;
   grid-template-columns: repeat(auto-fit, minmax(56px, 1fr));
+  row-gap: 16px;
   padding: 0;
   list-style: none;
   text-align: center;

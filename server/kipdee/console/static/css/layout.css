@@ -167,6 +167,12 @@ button.nav-link {
   font-size: 1.125rem;
 }
 
+@media (height < 720px) and (pointer: fine) {
+  .nav-link {
+    min-height: 36px;
+  }
+}
+
 @media (width < 1100px) {
   .columns,
   .columns.equal {

@@ -4,6 +4,7 @@ function initializeViewer(viewer) {
   const viewport = viewer.querySelector('.photo-viewport');
   const image = viewport.querySelector('img');
   const photoButtons = viewer.querySelectorAll('[data-photo-url]');
+  const errorMessage = viewer.querySelector('.photo-error');
   let zoom = 1;
   let rotationDegrees = 0;
 
@@ -31,6 +32,7 @@ function initializeViewer(viewer) {
     for (const button of photoButtons) {
       button.setAttribute('aria-pressed', button === selectedButton);
     }
+    errorMessage.hidden = true;
     image.src = selectedButton.dataset.photoUrl;
     setZoom(1);
     setRotation(0);
@@ -53,6 +55,10 @@ function initializeViewer(viewer) {
       viewport.scrollBy(-event.movementX, -event.movementY);
     }
   });
+  image.addEventListener('error', () => {
+    errorMessage.hidden = false;
+  });
+  selectPhoto(photoButtons[0]);
 }
 
 document.querySelectorAll('.photo-viewer').forEach(initializeViewer);

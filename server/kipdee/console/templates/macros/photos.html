@@ -21,9 +21,12 @@
         {{ tool_button("zoomIn", "magnify-plus-outline", _("Zoom in")) }}
       </div>
     </div>
+    <div class="photo-error" hidden>
+      {% call ui.banner("danger", role="alert") %}{{ _("The photo did not load. Reload the page before you decide.") }}{% endcall %}
+    </div>
     <div class="photo-viewport" tabindex="0" role="group" aria-label="{{ _('Document photo') }}">
       <div class="photo-canvas">
-        <img src="/console/photos/{{ keys[0] }}" alt="{{ _('Document photo') }}" draggable="false">
+        <img alt="{{ _('Document photo') }}" draggable="false">
       </div>
     </div>
   </div>
