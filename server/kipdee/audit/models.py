@@ -23,6 +23,7 @@ class AuditAction(StrEnum):
     DOCUMENTS_VIEWED = auto()
     PRODUCT_CREATED = auto()
     PRODUCT_UPDATED = auto()
+    DELETION_RECORDED = auto()
     DELETION_COMPLETED = auto()
     STAFF_CREATED = auto()
     STAFF_UPDATED = auto()
@@ -42,4 +43,4 @@ class AuditEntry(Base):
     staff_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey(StaffMember.id), index=True)
     action: Mapped[AuditAction] = mapped_column(index=True)
     record_id: Mapped[uuid.UUID | None] = mapped_column(index=True)
-    created_at: Mapped[Timestamp]
+    created_at: Mapped[Timestamp] = mapped_column(index=True)

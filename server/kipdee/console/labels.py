@@ -131,6 +131,7 @@ LABELS = {
     "documents_viewed": N_("Documents viewed"),
     "product_created": N_("Product created"),
     "product_updated": N_("Product updated"),
+    "deletion_recorded": N_("Deletion request recorded"),
     "deletion_completed": N_("Deletion completed"),
     "staff_created": N_("Staff member added"),
     "staff_updated": N_("Staff member updated"),

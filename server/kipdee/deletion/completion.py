@@ -36,11 +36,16 @@ class UndecidedApplicationsError(ConflictError):
         )
 
 
-async def record_deletion_request(session: AsyncSession, user_id: uuid.UUID) -> DeletionRequest:
+async def record_deletion_request(
+    session: AsyncSession, admin_id: uuid.UUID, user_id: uuid.UUID
+) -> DeletionRequest:
     """Open a request on the customer's behalf, or return the one that they already have."""
     await lock_user(session, user_id)
-    requests = await list_deletion_requests(session, user_id)
-    return requests[0] if requests else await create_deletion_request(session, user_id)
+    if requests := await list_deletion_requests(session, user_id):
+        return requests[0]
+    request = await create_deletion_request(session, user_id)
+    record_audit_entry(session, admin_id, AuditAction.DELETION_RECORDED, request.id)
+    return request
 
 
 async def complete_deletion_request(

@@ -45,7 +45,7 @@ async def show_new_request(context: Context, user_id: uuid.UUID) -> Response:
 @router.post("/new")
 async def submit_new_request(context: Context, user_id: uuid.UUID) -> Response:
     """Open a request for a customer who asked by phone, by email or at a branch."""
-    deletion_request = await record_deletion_request(context.session, user_id)
+    deletion_request = await record_deletion_request(context.session, context.staff.id, user_id)
     url = f"/console/deletion-requests/{deletion_request.id}"
     return context.redirect_with_message(url, N_("Deletion request recorded"))
 

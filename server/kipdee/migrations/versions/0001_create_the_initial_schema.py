@@ -198,6 +198,7 @@ def upgrade() -> None:
                 "documents_viewed",
                 "product_created",
                 "product_updated",
+                "deletion_recorded",
                 "deletion_completed",
                 "staff_created",
                 "staff_updated",
@@ -218,6 +219,9 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
     )
     op.create_index(op.f("ix_audit_entries_action"), "audit_entries", ["action"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_created_at"), "audit_entries", ["created_at"], unique=False
+    )
     op.create_index(
         op.f("ix_audit_entries_record_id"), "audit_entries", ["record_id"], unique=False
     )
