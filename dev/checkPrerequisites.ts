@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import which from 'which';
 import { findChromium } from './chromium';
@@ -21,10 +20,3 @@ if (message) {
   console.error(message);
   process.exit(1);
 }
-
-const { status } = spawnSync(
-  'poetry',
-  ['-C', 'server', 'run', 'python', '-m', 'dev', 'check-postgres'],
-  { stdio: 'inherit' },
-);
-process.exit(status ?? 1);

@@ -1,5 +1,5 @@
 import react from '@vitejs/plugin-react';
-import { defineConfig } from 'vite';
+import { createLogger, defineConfig } from 'vite';
 
 const API_URL =
   process.env.PREVIEW_API_URL ??
@@ -9,13 +9,23 @@ const extensions = ['.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 // react-native-toast-message ships JSX in `.js` files.
 const moduleTypes = { '.js': 'jsx' } as const;
 
-export default defineConfig(({ mode }) => ({
+const logger = createLogger();
+const logError = logger.error;
+// Closing a page resets its WebSocket, which the proxy would report as an error.
+logger.error = (message, options) => {
+  if (!/ws proxy.*(ECONNRESET|EPIPE)/s.test(message)) {
+    logError(message, options);
+  }
+};
+
+export default defineConfig(({ command, mode }) => ({
   plugins: [react()],
   define: { __DEV__: String(mode === 'development'), global: 'globalThis' },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions }, moduleTypes } },
   build: { emptyOutDir: true, rolldownOptions: { moduleTypes } },
   clearScreen: false,
+  customLogger: command === 'serve' ? logger : undefined,
   server: {
     host: '127.0.0.1',
     port: 5173,
@@ -27,6 +37,7 @@ export default defineConfig(({ mode }) => ({
         rewrite: path => path.replace(/^\/api/, ''),
       },
       '/console': API_URL,
+      '/static': API_URL,
       '/dev/': API_URL,
     },
   },
