@@ -9,12 +9,12 @@ from pathlib import Path
 
 
 @contextmanager
-def run_api_process(log_path: Path) -> Iterator[str]:
+def run_api_process(log_path: Path, app_name: str = "kipdee.asgi:app") -> Iterator[str]:
     """Yield the base URL, and end the process with SIGKILL on exit.
 
     The socket listens before the process starts, so the first request waits for the start-up.
     """
-    command = [sys.executable, "-m", "uvicorn", "kipdee.asgi:app"]
+    command = [sys.executable, "-m", "uvicorn", app_name]
     with socket.create_server(("127.0.0.1", 0)) as listener, log_path.open("a") as log_file:
         # uvicorn does not disable Nagle's algorithm on an inherited socket.
         listener.setsockopt(socket.IPPROTO_TCP, socket.TCP_NODELAY, 1)

@@ -4,6 +4,7 @@ import uuid
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from dev.sample_requests import create_kyc_body
 from dev.specimens import draw_specimen
 from kipdee.activity.service import CustomerRecord
 from kipdee.audit.decisions import Decision
@@ -50,25 +51,8 @@ async def submit_sample_kyc(
         "National ID", [f"No. {document_number}", "Born 15 May 1990"], has_portrait=True
     )
     back = draw_specimen("National ID", ["Phonthan, Xaysetha", "Issued 12 March 2023"])
-    body = {
-        "kind": "individual",
-        "fields": {
-            "fullName": full_name,
-            "dateOfBirth": "1990-05-15",
-            "gender": "female",
-            "maritalStatus": "married",
-            "address": {"province": "01", "district": "0103", "village": "Phonthan"},
-            "occupation": "trader",
-            "monthlyIncome": 6_500_000,
-        },
-        "document": {
-            "docType": "national_id",
-            "number": document_number,
-            "issueDate": "2023-03-12",
-            "expiryDate": f"{get_current_time().year + 3}-03-11",
-            "frontKey": await store_specimen(session, user.id, front),
-            "backKey": await store_specimen(session, user.id, back),
-        },
-    }
+    front_key = await store_specimen(session, user.id, front)
+    back_key = await store_specimen(session, user.id, back)
+    body = create_kyc_body(full_name, document_number, front_key, back_key)
     await save_kyc(session, user.id, kyc_adapter.validate_python(body))
     return await submit_kyc(session, user.id)
