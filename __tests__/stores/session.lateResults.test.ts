@@ -60,10 +60,12 @@ describe('finishing after sign-out', () => {
   });
 
   it('a photo pick leaves no file and no upload', async () => {
-    await Promise.all([
-      services.photos.pickPhotos('camera', 1),
-      services.session.signOut(),
-    ]);
+    const releasePick = services.device.photoPicker.holdNextPick();
+    const picking = services.photos.pickPhotos('camera', 1);
+    await services.session.signOut();
+
+    releasePick();
+    await picking;
 
     expect(services.device.photoFiles.fileNames.size).toBe(0);
     expect(services.uploadQueue.store.getState().uploads).toEqual([]);

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,6 +7,8 @@ import type { PhotoSource } from '../services/device/types';
 import { queryKeys } from '../services/queryKeys';
 import { isUploadPending } from '../stores/uploadQueue';
 import { useServices } from './useServices';
+
+const PHOTO_PICK_KEY = ['photoPick'];
 
 export interface PhotoPickFailure {
   source: PhotoSource;
@@ -57,24 +59,27 @@ export function usePhotoPicker(
   onPicked: (photoIds: string[]) => void,
 ) {
   const { photos } = useServices();
-  const [isPicking, setIsPicking] = useState(false);
   const [failure, setFailure] = useState<PhotoPickFailure | null>(null);
+  const { mutate, isPending } = useMutation({
+    mutationKey: PHOTO_PICK_KEY,
+    mutationFn: (source: PhotoSource) => photos.pickPhotos(source, maxCount),
+    onSuccess(result, source) {
+      if (result.status === 'picked') {
+        onPicked(result.fileNames);
+      } else if (result.status !== 'cancelled') {
+        setFailure({ source, status: result.status });
+      }
+    },
+  });
 
-  async function pickPhotos(source: PhotoSource): Promise<void> {
+  function pickPhotos(source: PhotoSource): void {
     Keyboard.dismiss();
     setFailure(null);
-    setIsPicking(true);
-    const result = await photos.pickPhotos(source, maxCount);
-    setIsPicking(false);
-    if (result.status === 'picked') {
-      onPicked(result.fileNames);
-    } else if (result.status !== 'cancelled') {
-      setFailure({ source, status: result.status });
-    }
+    mutate(source);
   }
 
   return {
-    isPicking,
+    isPicking: isPending,
     failure,
     pickPhotos,
     dismissFailure: () => setFailure(null),
@@ -82,3 +87,8 @@ export function usePhotoPicker(
 }
 
 export type PhotoPickerState = ReturnType<typeof usePhotoPicker>;
+
+/** Resizing continues after the picker closes, and the photos join the form only then. */
+export function useIsPickingPhotos(): boolean {
+  return useIsMutating({ mutationKey: PHOTO_PICK_KEY }) > 0;
+}

@@ -6,6 +6,7 @@ import {
 } from '../../support/actions';
 import { fillLandCollateral, renderApplicationStep } from '../../support/forms';
 import { buildCollateral } from '../../support/server/records';
+import { Refusal } from '../../support/server/Refusal';
 
 const GARDEN = buildCollateral({ description: 'Garden' });
 
@@ -42,6 +43,24 @@ it('adds a new item to the choice', async () => {
 
   expect(getCheckbox('Rice field')).toBeChecked();
   expect(getCheckbox('Garden')).toBeChecked();
+});
+
+it('keeps the choice when an item is added while the list cannot be loaded', async () => {
+  const app = await renderApplicationStep(2, { collateral: [GARDEN] });
+  await pressControl('checkbox', 'Garden');
+  await app.device.storage.removeItem('queries');
+  app.server.handlers['GET /collateral'] = () => {
+    throw new Refusal(503, 'service_unavailable');
+  };
+  const { drafts } = await restartAndUnlock(app);
+  await pressButton('Add collateral');
+  await fillLandCollateral();
+
+  await pressButton('Save');
+
+  expect(drafts.listDrafts('application')).toMatchObject([
+    { values: { collateralIds: [GARDEN.id, expect.any(String)] } },
+  ]);
 });
 
 it('reopens with its choice after a restart', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   fillField,
   getAlert,
@@ -75,6 +75,14 @@ describe('the app', () => {
   });
 
   it.each([
+    [
+      'a touch',
+      () =>
+        fireEvent(
+          getHeading('How much do you need?'),
+          'startShouldSetResponderCapture',
+        ),
+    ],
     ['typing', () => fillField('Amount', '5')],
     ['pressing a button', () => pressButton('One month more')],
   ])('counts %s as activity', async (_activity, performActivity) => {
@@ -166,6 +174,18 @@ describe('a lock', () => {
     await advanceTime(INACTIVITY_TIMEOUT_MS);
 
     expect(server.sockets.map(socket => socket.isClosed)).toEqual([true]);
+  });
+
+  it('keeps a photo that the camera returns before unlock', async () => {
+    const app = await renderCollateralForm();
+    const releasePick = app.device.photoPicker.holdNextPick();
+    await pressButton('Camera');
+    await lockApp(app);
+
+    await runAndFlush(releasePick);
+
+    await unlockWithPassword();
+    expect(getButton('Open: Photo 1')).toBeOnTheScreen();
   });
 
   it('lets the current photo finish and pauses the upload queue', async () => {

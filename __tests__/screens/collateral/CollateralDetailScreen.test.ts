@@ -3,10 +3,13 @@ import type { LandCollateralRead } from '../../../src/services/api/schema';
 import {
   fillField,
   getButton,
+  getField,
   getHeading,
   openTab,
   pressButton,
   queryButton,
+  submitSignIn,
+  suspendApp,
 } from '../../support/actions';
 import { renderSignedInApp } from '../../support/renderApp';
 import { buildCollateral } from '../../support/server/records';
@@ -31,6 +34,17 @@ describe('an unlocked item', () => {
     expect(server.records.collateral).toEqual([
       buildCollateral({ description: 'Orchard' }),
     ]);
+  });
+
+  it('reopens for editing with its values after the session has expired', async () => {
+    const app = await openCollateral();
+    await pressButton('Edit');
+    app.server.revokeSession();
+    await suspendApp(app, 1000);
+
+    await submitSignIn();
+
+    expect(getField('Description')).toHaveDisplayValue('Rice field');
   });
 
   it('warns that an edit needs a new verification', async () => {

@@ -118,6 +118,15 @@ describe('Save', () => {
     },
   );
 
+  it('is disabled while a picked photo is being resized', async () => {
+    const { device } = await renderCollateralForm();
+    device.photoPicker.holdNextPick();
+
+    await pressButton('Photos');
+
+    expect(getButton('Save')).toBeDisabled();
+  });
+
   it('asks for a photo when there is none', async () => {
     await renderCollateralForm();
 

@@ -5,13 +5,15 @@ import {
   pressButton,
   queryButton,
 } from '../../support/actions';
-import { renderSignedInApp } from '../../support/renderApp';
+import { APPLICATION_VALUES, DRAFT_ID } from '../../support/drafts';
+import { renderApp, renderSignedInApp } from '../../support/renderApp';
 import {
   buildActivityEvent,
   buildApplication,
   buildCollateral,
   buildKyc,
 } from '../../support/server/records';
+import { createSignedInServices } from '../../support/services';
 
 describe('before KYC is approved', () => {
   beforeEach(() => renderSignedInApp({ kyc: buildKyc({ status: 'pending' }) }));
@@ -89,4 +91,15 @@ it('opens Loans filtered by the status of a count', async () => {
 
   expect(getButton('KD-100007')).toBeOnTheScreen();
   expect(queryButton('KD-100482')).toBeNull();
+});
+
+it('deletes a draft that the server has as submitted, as after a lost response', async () => {
+  const services = await createSignedInServices({
+    applications: [buildApplication({ id: DRAFT_ID })],
+  });
+  services.drafts.saveDraft('application', DRAFT_ID, APPLICATION_VALUES);
+
+  await renderApp(services);
+
+  expect(services.drafts.hasDrafts()).toBe(false);
 });

@@ -3,6 +3,7 @@ import type {
   PhotoPickResult,
   PhotoSource,
 } from '../../../src/services/device/types';
+import { createDeferred } from '../createDeferred';
 import type { FakePhotoFiles } from './FakePhotoFiles';
 
 /** Each pick saves one file: `photo-1.jpg`, `photo-2.jpg` and so on. */
@@ -13,6 +14,7 @@ export class FakePhotoPicker implements PhotoPicker {
   };
   readonly openPermissionSettings = jest.fn(async () => {});
   private photoCount = 0;
+  private released = Promise.resolve();
 
   constructor(private readonly photoFiles: FakePhotoFiles) {}
 
@@ -24,11 +26,17 @@ export class FakePhotoPicker implements PhotoPicker {
     if (status !== 'picked') {
       return { status };
     }
-    // The file appears after the call has returned, as it does on a phone.
-    await Promise.resolve();
+    await this.released;
     this.photoCount += 1;
     const fileName = `photo-${this.photoCount}.jpg`;
     this.photoFiles.fileNames.add(fileName);
     return { status, fileNames: [fileName] };
+  }
+
+  /** Delays the next photo until the returned function is called. */
+  holdNextPick(): () => void {
+    const release = createDeferred();
+    this.released = release.promise;
+    return release.resolve;
   }
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Submission } from '../../hooks/useFormSubmit';
+import { useIsPickingPhotos } from '../../hooks/usePhotos';
 import { isTransientError } from '../../services/api/ApiError';
 import AppText from '../AppText';
 import Button from '../Button';
@@ -22,6 +23,7 @@ const SubmitButton = ({
 }: SubmitButtonProps) => {
   const { t } = useTranslation();
   const { error, isPending, submitForm } = submission;
+  const isPickingPhotos = useIsPickingPhotos();
   const isDisabled = disabledReason !== undefined;
 
   return (
@@ -35,7 +37,7 @@ const SubmitButton = ({
       <Button
         label={isTransientError(error) ? t('common.retry') : label}
         isDisabled={isDisabled}
-        isPending={isPending}
+        isPending={isPending || isPickingPhotos}
         onPress={submitForm}
       />
     </>

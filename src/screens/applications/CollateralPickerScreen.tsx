@@ -39,9 +39,9 @@ const CollateralStep = ({ source, addedCollateralId }: CollateralStepProps) => {
   const { control } = useFormDraft(source, collateralChoiceSchema);
   const { field } = useController({ control, name: 'collateralIds' });
   const items = query.data ?? [];
-  const selectedIds = selectUsableCollateral(items, field.value).map(
-    item => item.id,
-  );
+  const selectedIds = query.data
+    ? selectUsableCollateral(items, field.value).map(item => item.id)
+    : field.value;
   const isFull = selectedIds.length >= MAX_COLLATERAL_COUNT;
   const applicationId = source.id;
 

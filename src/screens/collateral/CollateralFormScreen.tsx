@@ -11,6 +11,7 @@ import Notice from '../../components/Notice';
 import ConfirmButton from '../../components/overlays/ConfirmButton';
 import PhotoListField from '../../components/photos/PhotoListField';
 import UploadProgress from '../../components/photos/UploadProgress';
+import PlaceholderScreen from '../../components/states/PlaceholderScreen';
 import {
   useCollateral,
   useDiscardCollateralDraft,
@@ -19,6 +20,7 @@ import {
 import { useFormDraft } from '../../hooks/useFormDraft';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
 import type { ScreenProps } from '../../navigation/types';
+import type { Collateral } from '../../services/api/collateral';
 import { showToast } from '../../services/toast';
 import {
   collateralSchema,
@@ -30,13 +32,14 @@ import {
 import CollateralTypeGrid from './CollateralTypeGrid';
 import DetailInput from './DetailInput';
 
-const CollateralFormScreen = ({
-  navigation,
-  route,
-}: ScreenProps<'CollateralForm'>) => {
+interface CollateralFormProps extends ScreenProps<'CollateralForm'> {
+  /** Undefined for a new item. */
+  item: Collateral | undefined;
+}
+
+const CollateralForm = ({ navigation, route, item }: CollateralFormProps) => {
   const { t } = useTranslation();
   const { collateralId: id, applicationId } = route.params;
-  const item = useCollateral().data?.find(candidate => candidate.id === id);
   const form = useFormDraft(
     { kind: 'collateral', id, initialValues: createCollateralFormValues(item) },
     collateralSchema,
@@ -126,6 +129,22 @@ const CollateralFormScreen = ({
         mutation={discarding}
       />
     </DraftScreen>
+  );
+};
+
+const CollateralFormScreen = (props: ScreenProps<'CollateralForm'>) => {
+  const query = useCollateral();
+  const { collateralId } = props.route.params;
+
+  // The form reads `item` once, and a restored screen can open before the list has loaded.
+  if (query.isLoading && !query.isFetched) {
+    return <PlaceholderScreen queries={[query]} skeleton="form" />;
+  }
+  return (
+    <CollateralForm
+      {...props}
+      item={query.data?.find(({ id }) => id === collateralId)}
+    />
   );
 };
 
