@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import type { ScrollView } from 'react-native';
+import { View } from 'react-native';
 import Chip from '../../components/Chip';
 import HorizontalScroll from '../../components/layout/HorizontalScroll';
 import {
