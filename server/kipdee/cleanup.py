@@ -24,7 +24,7 @@ async def delete_expired_rows(engine: AsyncEngine) -> None:
         (StaffSession.token_hash, StaffSession.last_seen_at <= now - IDLE_TIMEOUT),
         (RateLimitCounter.key_hash, RateLimitCounter.expires_at <= now),
     ):
-        # SKIP LOCKED rules out a deadlock with a request that locks several of these rows.
+        # SKIP LOCKED prevents a deadlock with a request that locks several of these rows.
         expired_keys = select(primary_key).where(is_expired).with_for_update(skip_locked=True)
         async with open_session(engine) as session:
             await session.execute(delete(primary_key.table).where(primary_key.in_(expired_keys)))

@@ -4,12 +4,14 @@ from collections.abc import Awaitable, Callable
 import click
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kipdee.database import create_database_engine, open_session
+from kipdee.database import open_session
 from kipdee.errors import DomainError, NotFoundError
 from kipdee.migrations import migrate_database
 from kipdee.staff.models import StaffRole
 from kipdee.staff.queries import find_staff
 from kipdee.staff.service import IssuedCredentials, StaffFields, create_staff, reset_credentials
+from kipdee.startup import ProductionSettings, load_settings
+from kipdee.temporary_engine import open_temporary_engine
 from kipdee.typed_input import normalize_text, parse_email
 
 
@@ -35,6 +37,7 @@ def main() -> None:
 @main.command("migrate")
 def run_migrations() -> None:
     """Upgrade the database to the current schema."""
+    load_settings(ProductionSettings)
     migrate_database()
 
 
@@ -43,6 +46,7 @@ def run_migrations() -> None:
 @click.option("--name", prompt=True, callback=validate_name)
 def create_admin(email: str, name: str) -> None:
     """Create a console administrator and print a temporary password."""
+    load_settings(ProductionSettings)
     fields = StaffFields(name, email, StaffRole.ADMIN)
     credentials = asyncio.run(run_transaction(lambda session: create_staff(session, None, fields)))
     print_credentials(credentials)
@@ -52,6 +56,7 @@ def create_admin(email: str, name: str) -> None:
 @click.option("--email", prompt=True, callback=validate_email)
 def reset_staff_credentials(email: str) -> None:
     """Replace a staff member's password and TOTP secret, and revoke their sessions."""
+    load_settings(ProductionSettings)
     credentials = asyncio.run(run_transaction(lambda session: reset_by_email(session, email)))
     print_credentials(credentials)
 
@@ -66,14 +71,11 @@ async def reset_by_email(session: AsyncSession, email: str) -> IssuedCredentials
 async def run_transaction(
     operation: Callable[[AsyncSession], Awaitable[IssuedCredentials]],
 ) -> IssuedCredentials:
-    engine = create_database_engine()
     try:
-        async with open_session(engine) as session:
+        async with open_temporary_engine() as engine, open_session(engine) as session:
             return await operation(session)
     except DomainError as error:
         raise click.ClickException(error.message) from error
-    finally:
-        await engine.dispose()
 
 
 def print_credentials(credentials: IssuedCredentials) -> None:

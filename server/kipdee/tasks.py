@@ -13,11 +13,12 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 
 from kipdee.cleanup import delete_expired_rows
 from kipdee.clock import LOCAL_TIME_ZONE
-from kipdee.database import create_database_engine
-from kipdee.media.cleanup import delete_orphaned_files, delete_unreferenced_media
+from kipdee.media.cleanup import delete_unreferenced_media
+from kipdee.media.orphaned_files import delete_orphaned_files
 from kipdee.outbox.delivery import deliver_due_messages
 from kipdee.outbox.smtp import SmtpMailer
 from kipdee.settings import WorkerSettings
+from kipdee.temporary_engine import open_temporary_engine
 
 EVERY_SECOND = 1.0
 HOURLY = crontab(minute=0)
@@ -67,9 +68,5 @@ def schedule_task(app: Celery, function: TaskFunction, schedule: float | crontab
 
 
 async def run_with_engine(function: TaskFunction) -> None:
-    # An asyncpg connection belongs to one event loop, so each run has its own engine.
-    engine = create_database_engine(QUERY_TIMEOUT_SECONDS)
-    try:
+    async with open_temporary_engine(QUERY_TIMEOUT_SECONDS) as engine:
         await function(engine)
-    finally:
-        await engine.dispose()

@@ -4,6 +4,7 @@ import re
 import pytest
 from click.testing import CliRunner
 
+from dev.environment import DEFAULT_ENVIRONMENT
 from kipdee.cli import main
 from kipdee.passwords import verify_password
 from kipdee.staff.queries import find_staff
@@ -57,3 +58,26 @@ async def test_reset_refuses_an_unknown_email(engine):
 
     assert result.exit_code == 1
     assert "does not exist" in result.output
+
+
+@pytest.mark.parametrize(
+    "command",
+    [
+        "migrate",
+        "create-admin --email vanh@example.com --name Vanh",
+        "reset-staff-credentials --email vanh@example.com",
+    ],
+)
+@pytest.mark.parametrize(
+    ("name", "value"), [("DATABASE_URL", ""), ("SECRET_KEY", DEFAULT_ENVIRONMENT["SECRET_KEY"])]
+)
+async def test_command_exits_with_the_name_of_an_invalid_setting(
+    monkeypatch, caplog, command, name, value
+):
+    monkeypatch.setenv(name, value)
+
+    result = await run_command(*command.split())
+
+    [message] = caplog.messages
+    assert result.exit_code == 3
+    assert message.startswith(f"invalid setting {name}")

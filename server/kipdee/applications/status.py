@@ -23,11 +23,9 @@ APPLICATION_TRANSITIONS = {
     ApplicationStatus.WITHDRAWN: set(),
     ApplicationStatus.DISBURSED: set(),
 }
-DECIDED_STATUSES = {
-    ApplicationStatus.APPROVED,
-    ApplicationStatus.REJECTED,
-    ApplicationStatus.DISBURSED,
-}
+UNDECIDED_STATUSES = {ApplicationStatus.SUBMITTED, ApplicationStatus.UNDER_REVIEW}
+LOAN_STATUSES = {ApplicationStatus.APPROVED, ApplicationStatus.DISBURSED}
+DECIDED_STATUSES = LOAN_STATUSES | {ApplicationStatus.REJECTED}
 
 
 async def change_application_status(

@@ -1,4 +1,4 @@
-"""Sends and checks 6-digit codes. Responses are alike for known and unknown identifiers."""
+"""Sends and checks 6-digit codes. Known and unknown identifiers get the same response."""
 
 import hmac
 import math

@@ -21,9 +21,9 @@ from kipdee.auth.sessions import revoke_auth_sessions, start_auth_session
 from kipdee.auth.users import (
     find_user,
     get_identifier_values,
-    lock_active_user,
     lock_challenge_user,
 )
+from kipdee.credentials import authenticate_account
 from kipdee.errors import (
     AuthenticationError,
     ConflictError,
@@ -33,8 +33,8 @@ from kipdee.errors import (
     NotFoundError,
 )
 from kipdee.institution.privacy_notice import PRIVACY_NOTICE
-from kipdee.passwords import hash_password, verify_password
-from kipdee.rate_limits.service import RateLimit, clear_hits, commit_hit, undo_hit
+from kipdee.passwords import hash_password
+from kipdee.rate_limits.service import RateLimit, clear_hits
 
 WRONG_PASSWORD_LIMIT = RateLimit("wrong_passwords", 10, timedelta(minutes=15))
 
@@ -115,15 +115,5 @@ async def change_password(
 
 
 async def authenticate_user(session: AsyncSession, identifier: str, password: str) -> User | None:
-    """Return the locked user whose password matches, or None."""
     user = await find_user(session, identifier)
-    hashed_password = user.hashed_password if user else None
-    # Counting the attempt before the check holds the limit against parallel requests.
-    await commit_hit(session, WRONG_PASSWORD_LIMIT, identifier)
-    if not await verify_password(password, hashed_password) or user is None:
-        return None
-    user = await lock_active_user(session, user.id)
-    if user.hashed_password != hashed_password:  # A reset committed during verify_password.
-        return None
-    await undo_hit(session, WRONG_PASSWORD_LIMIT, identifier)
-    return user
+    return await authenticate_account(session, user, password, WRONG_PASSWORD_LIMIT, identifier)

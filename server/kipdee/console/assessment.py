@@ -1,4 +1,4 @@
-"""The figures and warnings that an officer weighs before deciding an application."""
+"""The figures and warnings on the review page of an application."""
 
 from collections.abc import Sequence
 from dataclasses import dataclass
@@ -7,10 +7,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kipdee.applications.models import LoanApplication
 from kipdee.applications.schemas import ApprovedTerms
+from kipdee.applications.status import LOAN_STATUSES, UNDECIDED_STATUSES
 from kipdee.collateral.models import Collateral, CollateralStatus
 from kipdee.console.queries.collateral import list_application_collateral
 from kipdee.console.queries.customers import Customer, get_customer
-from kipdee.deletion.plan import LOAN_STATUSES, UNDECIDED_STATUSES
 from kipdee.kyc.models import KycKind
 from kipdee.products.repayment import calculate_monthly_payment
 

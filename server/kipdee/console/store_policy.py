@@ -7,7 +7,7 @@ MAX_APR = 36
 MIN_TERM_MONTHS = 3
 
 
-def breaks_store_policy(product: LoanProduct) -> bool:
+def violates_store_policy(product: LoanProduct) -> bool:
     return product.active and (
         product.max_apr > MAX_APR or product.min_term_months < MIN_TERM_MONTHS
     )

@@ -3,7 +3,7 @@
 import asyncio
 import uuid
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kipdee.activity.models import ActivityEvent
@@ -12,13 +12,13 @@ from kipdee.audit.models import AuditAction
 from kipdee.audit.service import record_audit_entry
 from kipdee.auth.models import AuthSession, Challenge, User
 from kipdee.auth.sessions import revoke_auth_sessions
+from kipdee.auth.users import lock_user
 from kipdee.clock import get_current_time
 from kipdee.collateral.models import Collateral
-from kipdee.database import add_row_lock
 from kipdee.deletion.models import DeletionRequest, DeletionStatus
 from kipdee.deletion.plan import DeletionPlan, create_deletion_plan
 from kipdee.deletion.service import create_deletion_request, list_deletion_requests
-from kipdee.errors import ConflictError, ErrorCode, NotFoundError
+from kipdee.errors import ConflictError, ErrorCode
 from kipdee.kyc.models import KycProfile
 from kipdee.media.models import Media
 from kipdee.media.storage import delete_photo_files
@@ -69,14 +69,6 @@ async def complete_deletion_request(
 
     for key in plan.erased_photo_keys:
         await asyncio.to_thread(delete_photo_files, key)
-
-
-async def lock_user(session: AsyncSession, user_id: uuid.UUID) -> User:
-    """Take the lock of `lock_active_user`, for a closed account too."""
-    user = await session.scalar(add_row_lock(select(User).filter_by(id=user_id)))
-    if user is None:
-        raise NotFoundError(f"user_id={user_id}")
-    return user
 
 
 async def erase_records(session: AsyncSession, user_id: uuid.UUID, plan: DeletionPlan) -> None:

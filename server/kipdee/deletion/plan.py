@@ -6,14 +6,12 @@ from dataclasses import dataclass
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from kipdee.applications.models import ApplicationStatus, LoanApplication
+from kipdee.applications.models import LoanApplication
+from kipdee.applications.status import LOAN_STATUSES, UNDECIDED_STATUSES
 from kipdee.collateral.models import Collateral
 from kipdee.collateral.queries import list_collateral
 from kipdee.kyc.service import find_kyc
 from kipdee.media.models import Media
-
-UNDECIDED_STATUSES = {ApplicationStatus.SUBMITTED, ApplicationStatus.UNDER_REVIEW}
-LOAN_STATUSES = {ApplicationStatus.APPROVED, ApplicationStatus.DISBURSED}
 
 
 @dataclass(frozen=True)

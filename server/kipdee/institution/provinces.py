@@ -1,7 +1,9 @@
 """Provinces and districts of Laos.
 
 The names are adapted from the Laos Administrative Divisions Dataset
-(https://github.com/open-admin-data/laos-administrative-divisions), © 2026 jakkrapongt, CC BY 4.0.
+(https://github.com/open-admin-data/laos-administrative-divisions), © 2026 jakkrapongt, licensed
+under CC BY 4.0 (https://creativecommons.org/licenses/by/4.0/). This copy is modified: it adds
+numeric codes, corrects some spellings and moves four districts to another province.
 """
 
 from pathlib import Path

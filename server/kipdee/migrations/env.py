@@ -4,8 +4,8 @@ from alembic import context
 from sqlalchemy import Connection
 
 import kipdee.app  # noqa: F401 - imports every model, which fills Base.metadata
-from kipdee.database import create_database_engine
 from kipdee.models import Base
+from kipdee.temporary_engine import open_temporary_engine
 
 
 def run_migrations(connection: Connection) -> None:
@@ -15,10 +15,8 @@ def run_migrations(connection: Connection) -> None:
 
 
 async def connect_and_migrate() -> None:
-    engine = create_database_engine()
-    async with engine.connect() as connection:
+    async with open_temporary_engine() as engine, engine.connect() as connection:
         await connection.run_sync(run_migrations)
-    await engine.dispose()
 
 
 asyncio.run(connect_and_migrate())

@@ -55,9 +55,9 @@ async def record_hit(session: AsyncSession, limit: RateLimit, key: str) -> None:
 
 
 async def commit_hit(session: AsyncSession, limit: RateLimit, key: str) -> None:
-    """Count a hit that stands even if the request fails. Call it before the first write.
+    """Count a hit that persists even if the request fails. Call it before the first write.
 
-    The commit also frees the counter's row lock and the connection for the slow work that
+    The commit also releases the counter's row lock and the connection for the slow work that
     follows, such as hashing a password.
     """
     await record_hit(session, limit, key)

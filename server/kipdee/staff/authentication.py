@@ -9,8 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from kipdee.audit.models import AuditAction
 from kipdee.audit.service import record_audit_entry
+from kipdee.credentials import authenticate_account
 from kipdee.errors import AuthenticationError, ErrorCode, FieldErrorCode, InvalidInputError
-from kipdee.passwords import hash_password, is_strong_password, verify_password
+from kipdee.passwords import hash_password, is_strong_password
 from kipdee.rate_limits.service import RateLimit, clear_hits, commit_hit, undo_hit
 from kipdee.staff.models import StaffMember
 from kipdee.staff.queries import find_staff, get_staff
@@ -26,7 +27,7 @@ class WrongCredentialsError(AuthenticationError):
         super().__init__(ErrorCode.INVALID_CREDENTIALS, "email or password does not match")
 
 
-class WrongCodeError(AuthenticationError):
+class WrongTotpCodeError(AuthenticationError):
     def __init__(self) -> None:
         super().__init__(ErrorCode.WRONG_CODE, "TOTP code does not match or is already used")
 
@@ -45,9 +46,9 @@ async def complete_sign_in(session: AsyncSession, staff_id: uuid.UUID, code: str
     try:
         step = pyotp.TOTP(staff.totp_secret).verify_and_get_timecode(code, valid_window=1)
     except OTPVerificationError as error:
-        raise WrongCodeError from error
+        raise WrongTotpCodeError from error
     if staff.last_totp_step is not None and step <= staff.last_totp_step:
-        raise WrongCodeError
+        raise WrongTotpCodeError
     staff.last_totp_step = step
     await undo_hit(session, WRONG_CODE_LIMIT, str(staff_id))
     record_audit_entry(session, staff_id, AuditAction.STAFF_SIGNED_IN, staff_id)
@@ -84,16 +85,5 @@ async def clear_sign_in_limits(session: AsyncSession, staff: StaffMember) -> Non
 async def authenticate_staff(
     session: AsyncSession, email: str, password: str
 ) -> StaffMember | None:
-    """Return the locked, active staff member whose password matches, or None."""
     staff = await find_staff(session, email)
-    hashed_password = staff.hashed_password if staff else None
-    # Counting the attempt before the check holds the limit against parallel requests.
-    await commit_hit(session, WRONG_PASSWORD_LIMIT, email)
-    if not await verify_password(password, hashed_password) or staff is None:
-        return None
-    staff = await get_staff(session, staff.id, lock=True)
-    # The hash differs if a reset committed during verify_password.
-    if not staff.is_active or staff.hashed_password != hashed_password:
-        return None
-    await undo_hit(session, WRONG_PASSWORD_LIMIT, email)
-    return staff
+    return await authenticate_account(session, staff, password, WRONG_PASSWORD_LIMIT, email)

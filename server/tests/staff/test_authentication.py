@@ -8,8 +8,8 @@ from kipdee.errors import RateLimitError
 from kipdee.staff.authentication import (
     WRONG_CODE_LIMIT,
     WRONG_PASSWORD_LIMIT,
-    WrongCodeError,
     WrongCredentialsError,
+    WrongTotpCodeError,
     complete_sign_in,
     start_sign_in,
 )
@@ -72,7 +72,7 @@ async def test_reset_invalidates_the_previous_password(engine, staff):
 async def test_reset_invalidates_the_previous_totp_secret(engine, staff):
     await call_in_transaction(engine, reset_credentials, None, staff.id)
 
-    with pytest.raises(WrongCodeError):
+    with pytest.raises(WrongTotpCodeError):
         await submit_code(engine, staff)
 
 
@@ -100,21 +100,22 @@ async def test_code_within_one_time_step_signs_in(engine, staff, step_offset):
 
 @pytest.mark.parametrize("step_offset", [-2, 2])
 async def test_code_beyond_one_time_step_is_refused(engine, staff, step_offset):
-    with pytest.raises(WrongCodeError):
+    with pytest.raises(WrongTotpCodeError):
         await submit_code(engine, staff, step_offset)
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_code_is_single_use_under_parallel_requests(engine, staff):
     results = await asyncio.gather(
         submit_code(engine, staff), submit_code(engine, staff), return_exceptions=True
     )
 
-    assert {type(result) for result in results} == {str, WrongCodeError}
+    assert {type(result) for result in results} == {str, WrongTotpCodeError}
 
 
 async def test_wrong_codes_are_throttled(engine, staff):
     for _ in range(WRONG_CODE_LIMIT.max_hit_count):
-        with pytest.raises(WrongCodeError):
+        with pytest.raises(WrongTotpCodeError):
             await submit_code(engine, staff, step_offset=10)
 
     with pytest.raises(RateLimitError):

@@ -2,6 +2,8 @@ from io import BytesIO
 
 from PIL import Image
 
+from kipdee.media.storage import PhotoSize, get_photo_path
+
 
 def encode_image(image, image_format="JPEG", **save_options):
     output = BytesIO()
@@ -21,3 +23,7 @@ async def upload_photo(client, color="teal"):
     """Return the storage key of a new photo."""
     response = await post_photo(client, create_image(color=color))
     return response.raise_for_status().json()["key"]
+
+
+def count_photo_files(key):
+    return sum(get_photo_path(key, size).exists() for size in PhotoSize)

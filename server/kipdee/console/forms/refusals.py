@@ -21,7 +21,7 @@ from kipdee.errors import (
     OutOfRangeError,
     RateLimitError,
 )
-from kipdee.staff.authentication import WrongCodeError, WrongCredentialsError
+from kipdee.staff.authentication import WrongCredentialsError, WrongTotpCodeError
 from kipdee.staff.service import DuplicateEmailError, LastAdminError
 
 FIELD_MESSAGES = {
@@ -37,7 +37,9 @@ FORM_MESSAGES: dict[type[DomainError], str] = {
     LastAdminError: N_("This is the last administrator. Add another one first."),
     RateLimitError: N_("Too many attempts. Try again in %(duration)s."),
     UndecidedApplicationsError: N_("Decide this customer’s open applications first."),
-    WrongCodeError: N_("This code is wrong or already used. Enter the next code from your app."),
+    WrongTotpCodeError: N_(
+        "This code is wrong or already used. Enter the next code from your app."
+    ),
     WrongCredentialsError: N_("The email or password is wrong."),
 }
 

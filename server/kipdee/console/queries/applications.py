@@ -7,8 +7,8 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from kipdee.applications.models import ApplicationStatus, LoanApplication
+from kipdee.applications.status import UNDECIDED_STATUSES
 from kipdee.console.queries.search import SearchResult
-from kipdee.deletion.plan import UNDECIDED_STATUSES
 from kipdee.errors import NotFoundError
 
 ApplicationFilter = Literal[

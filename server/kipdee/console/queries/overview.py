@@ -5,10 +5,10 @@ from sqlalchemy import func, literal, select, union_all
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from kipdee.applications.models import LoanApplication
+from kipdee.applications.status import UNDECIDED_STATUSES
 from kipdee.clock import LOCAL_TIME_ZONE, get_local_date
 from kipdee.collateral.models import Collateral, CollateralStatus
 from kipdee.deletion.models import DeletionRequest, DeletionStatus
-from kipdee.deletion.plan import UNDECIDED_STATUSES
 from kipdee.kyc.models import KycProfile, KycStatus
 
 CHART_WEEK_COUNT = 12

@@ -5,6 +5,7 @@ from fastapi import APIRouter, Response
 from fastapi.responses import StreamingResponse
 
 from kipdee.applications.decisions import add_note, start_review
+from kipdee.applications.status import UNDECIDED_STATUSES
 from kipdee.audit.models import AuditAction
 from kipdee.audit.service import record_audit_entry
 from kipdee.clock import get_local_date
@@ -40,6 +41,7 @@ async def show_queue(
         page=page,
         customers=await load_customers(context.session, (item.user_id for item in page.items)),
         statuses=get_args(ApplicationFilter),
+        undecided_statuses=UNDECIDED_STATUSES,
         status=status,
         search=search,
     )

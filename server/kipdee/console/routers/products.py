@@ -8,7 +8,7 @@ from kipdee.console.forms.products import ProductForm, ProductUpdateForm
 from kipdee.console.forms.refusals import catch_refusal
 from kipdee.console.i18n import N_
 from kipdee.console.queries.products import get_product, list_products
-from kipdee.console.store_policy import breaks_store_policy
+from kipdee.console.store_policy import violates_store_policy
 from kipdee.products.schemas import ProductFields
 from kipdee.products.service import create_product, update_product
 
@@ -18,7 +18,7 @@ router = APIRouter(prefix="/products")
 @router.get("")
 async def show_products(context: Context) -> Response:
     products = await list_products(context.session)
-    flagged_products = [product for product in products if breaks_store_policy(product)]
+    flagged_products = [product for product in products if violates_store_policy(product)]
     return await context.render_page(
         "products/list.html", products=products, flagged_products=flagged_products
     )

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request, Response
 
 from kipdee.console.rendering import render_template
 from kipdee.institution.privacy_notice import PRIVACY_NOTICE
-from kipdee.institution.router import get_institution
+from kipdee.institution.service import get_institution
 
 router = APIRouter(include_in_schema=False)
 
@@ -12,12 +12,10 @@ router = APIRouter(include_in_schema=False)
 @router.get("/privacy")
 async def show_privacy_notice(request: Request) -> Response:
     return render_template(
-        request, "public/privacy.html", institution=await get_institution(), notice=PRIVACY_NOTICE
+        request, "public/privacy.html", institution=get_institution(), notice=PRIVACY_NOTICE
     )
 
 
 @router.get("/delete-account")
 async def show_deletion_instructions(request: Request) -> Response:
-    return render_template(
-        request, "public/delete_account.html", institution=await get_institution()
-    )
+    return render_template(request, "public/delete_account.html", institution=get_institution())

@@ -19,7 +19,7 @@
       {{ records.application_cell(application) }}
       {{ customer_ui.cell(customers[application.user_id]) }}
       {{ records.amount_cell(application) }}
-      {{ lists.time_cell(application.submitted_at, is_waiting=application.status in ["submitted", "under_review"]) }}
+      {{ lists.time_cell(application.submitted_at, is_waiting=application.status in undecided_statuses) }}
       <td>{{ ui.status_badge(application.status) }}</td>
     </tr>
   {% endfor %}
