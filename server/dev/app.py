@@ -8,7 +8,7 @@ from contextlib import asynccontextmanager
 from fastapi import APIRouter, FastAPI, Request
 
 from dev.console_sign_in import router as console_sign_in_router
-from dev.mailer import DeliveredMessage, LoggingMailer
+from dev.mailer import DeliveredMessage, LoggingMailer, log_messages_to_stdout
 from kipdee.app import create_app
 from kipdee.errors import ServiceUnavailableError
 from kipdee.outbox.delivery import deliver_due_messages
@@ -47,7 +47,7 @@ async def list_delivered_messages(request: Request) -> list[DeliveredMessage]:
 
 
 def create_dev_app() -> FastAPI:
-    logging.basicConfig(level=logging.INFO, format="%(message)s")
+    log_messages_to_stdout()
     app = create_app()
     app.include_router(router)
     return app

@@ -1,4 +1,5 @@
 import logging
+import sys
 from dataclasses import dataclass
 
 from kipdee.outbox.models import OutboxMessage
@@ -21,3 +22,9 @@ class LoggingMailer:
     async def send_message(self, message: OutboxMessage) -> None:
         logger.info("Message to %s: %s", message.recipient, message.body)
         self.messages.insert(0, DeliveredMessage(message.recipient, message.body))
+
+
+def log_messages_to_stdout() -> None:
+    """Leave stderr to warnings and errors."""
+    logger.addHandler(logging.StreamHandler(sys.stdout))
+    logger.setLevel(logging.INFO)
