@@ -6,11 +6,14 @@ from httpx import ASGITransport, AsyncClient
 from hypothesis import settings
 from sqlalchemy import text
 
+from dev.api_process import run_api_process
 from dev.databases import use_temporary_storage
 from dev.environment import load_environment
 from kipdee.app import create_app
 from kipdee.clock import get_current_time
 from kipdee.models import Base
+from kipdee.staff.models import StaffRole
+from tests.support.console import create_signed_in_client
 from tests.support.factory import Factory
 
 settings.register_profile("seeded", derandomize=True, max_examples=50, deadline=None, database=None)
@@ -37,6 +40,13 @@ async def app(temporary_storage):
     app = create_app()
     yield app
     await app.state.engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def api_url(temporary_storage, tmp_path_factory):
+    """The base URL of the production entry point, in a process of its own."""
+    with run_api_process(tmp_path_factory.mktemp("api") / "api.log") as base_url:
+        yield base_url
 
 
 @pytest.fixture
@@ -82,6 +92,18 @@ async def customer(factory):
 async def approved_customer(factory):
     """A signed-in customer whose KYC is approved."""
     return await factory.create_approved_customer()
+
+
+@pytest.fixture
+async def officer(app, factory):
+    """A console client that is signed in as an officer."""
+    return await create_signed_in_client(app, await factory.create_staff(StaffRole.OFFICER))
+
+
+@pytest.fixture
+async def admin(app, factory):
+    """A console client that is signed in as an administrator."""
+    return await create_signed_in_client(app, await factory.create_staff(StaffRole.ADMIN))
 
 
 @pytest.fixture

@@ -33,27 +33,27 @@ def test_every_group_has_a_test():
 
 
 @pytest.mark.parametrize(("text", "expected"), get_text_cases("phoneNumber"))
-def test_phone_number(text, expected):
+def test_phone_number_is_normalized_or_refused(text, expected):
     assert validate_or_none(PhoneNumber, text) == expected
 
 
 @pytest.mark.parametrize(("text", "expected"), get_text_cases("amount"))
-def test_amount(text, expected):
+def test_amount_is_parsed_or_refused(text, expected):
     assert parse_amount(text) == expected
 
 
 @pytest.mark.parametrize(("text", "expected"), get_text_cases("weightOrArea"))
-def test_weight_or_area(text, expected):
+def test_weight_or_area_is_parsed_or_refused(text, expected):
     assert validate_or_none(Measurement, parse_decimal(text)) == expected
 
 
 @pytest.mark.parametrize(("text", "expected"), get_text_cases("fullName"))
-def test_full_name(text, expected):
+def test_full_name_is_normalized_or_refused(text, expected):
     assert validate_or_none(PersonName, text) == expected
 
 
 @pytest.mark.parametrize("case", INPUT_CASES["monthlyPayment"])
-def test_monthly_payment(case):
+def test_monthly_payment_equals_the_expected_amount(case):
     apr = Decimal(str(case["apr"]))
 
     assert calculate_monthly_payment(case["amount"], apr, case["termMonths"]) == case["expected"]

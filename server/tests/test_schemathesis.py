@@ -10,7 +10,6 @@ from schemathesis.specs.openapi.checks import (
     status_code_conformance,
 )
 
-from dev.api_process import run_api_process
 from dev.environment import ROOT_DIRECTORY
 from kipdee.institution.privacy_notice import PRIVACY_NOTICE
 from tests.support.factory import PASSWORD
@@ -28,12 +27,6 @@ config = schemathesis.Config.from_dict(
     {"seed": 856, "phases": {"coverage": {"unexpected-methods": []}}}
 )
 schema = schemathesis.openapi.from_path(ROOT_DIRECTORY / "server" / "openapi.json", config=config)
-
-
-@pytest.fixture(scope="module")
-def base_url(tmp_path_factory):
-    with run_api_process(tmp_path_factory.mktemp("schemathesis") / "api.log") as base_url:
-        yield base_url
 
 
 @pytest.fixture
@@ -81,17 +74,21 @@ def replace_values(generated, accepted_values):
     }
 
 
-# The requests of one operation share its fixtures.
+# The requests of one operation share its fixtures. Schemathesis adds the operation to the node id
+# only if the test also has a pytest parameter.
 @schema.parametrize()
+@pytest.mark.parametrize("checks", [CHECKS], ids=["all_checks"])
 @settings(max_examples=5, suppress_health_check=list(HealthCheck))
-def test_response_is_no_5xx_and_matches_the_schema(case, base_url, customer, accepted_values):
+def test_response_is_no_5xx_and_matches_the_schema(
+    case, checks, api_url, customer, accepted_values
+):
     if case.meta.generation.mode is schemathesis.GenerationMode.POSITIVE:
         case.path_parameters = replace_values(case.path_parameters, accepted_values)
         case.body = replace_values(case.body, accepted_values)
 
     case.call_and_validate(
-        base_url,
+        api_url,
         headers={"Authorization": customer.headers["Authorization"]},
-        checks=CHECKS,
+        checks=checks,
         timeout=TIMEOUT_SECONDS,
     )

@@ -32,7 +32,7 @@ numeric_texts = st.text("0123456789,. +-", max_size=16)
         ("noy@example.com\nBcc: other@example.com", None),
     ],
 )
-def test_parse_email(text, expected):
+def test_email_is_normalized_or_refused(text, expected):
     assert parse_email(text) == expected
 
 

@@ -151,7 +151,7 @@ async def test_item_names_only_the_applications_that_lock_it(factory, customer, 
 
 
 @pytest.mark.usefixtures("full_pool")
-async def test_25_edits_against_25_submits_have_one_winner(customer, linked_draft, item):
+async def test_25_edits_against_25_submits_are_serialized(customer, linked_draft, item):
     pairs = await asyncio.gather(
         *(
             asyncio.gather(

@@ -73,7 +73,7 @@ async def test_approval_is_refused_after_a_concurrent_withdraw(
 
 
 @pytest.mark.usefixtures("full_pool")
-async def test_25_withdraws_against_25_approvals_have_one_winner(
+async def test_25_withdraws_against_25_approvals_are_serialized(
     engine, customer, application, decision
 ):
     pairs = await asyncio.gather(

@@ -10,13 +10,7 @@ from kipdee.audit.models import AuditAction, AuditEntry
 from kipdee.audit.service import record_audit_entry
 from kipdee.console.queries.pagination import PAGE_SIZE
 from kipdee.database import open_session
-from kipdee.staff.models import StaffRole
-from tests.support.console import create_signed_in_client, list_row_links
-
-
-@pytest.fixture
-async def admin(app, factory):
-    return await create_signed_in_client(app, await factory.create_staff(StaffRole.ADMIN))
+from tests.support.console import list_row_links
 
 
 async def list_entries(engine, staff):
@@ -51,6 +45,22 @@ async def test_comparison_is_audited_for_each_customer(
         ("documents_viewed", customer.user_id),
         ("documents_viewed", approved_customer.user_id),
     ]
+
+
+async def test_deletion_request_that_an_admin_records_is_audited(engine, customer, admin):
+    await admin.submit_form(f"/deletion-requests/new?user_id={customer.user_id}")
+
+    [request] = (await customer.get("/deletion-requests")).json()
+    expected_entry = ("deletion_recorded", uuid.UUID(request["id"]))
+    assert await list_entries(engine, admin.staff) == [expected_entry]
+
+
+async def test_recording_an_existing_deletion_request_is_not_audited(engine, customer, admin):
+    (await customer.post("/deletion-requests")).raise_for_status()
+
+    response = await admin.submit_form(f"/deletion-requests/new?user_id={customer.user_id}")
+
+    assert (response.status_code, await list_entries(engine, admin.staff)) == (200, [])
 
 
 async def test_export_is_audited(engine, admin):

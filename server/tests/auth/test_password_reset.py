@@ -23,7 +23,7 @@ async def reset_answer(client, engine, customer):
     return await start_password_reset(client, engine, customer.identifier)
 
 
-async def test_forgot_answers_alike_for_known_and_unknown_identifiers(
+async def test_forgot_response_is_the_same_for_known_and_unknown_identifiers(
     client, customer, freeze_clock
 ):
     known = (await post_forgot(client, customer.identifier)).json()

@@ -85,7 +85,7 @@ async def test_register_refuses_a_weak_password(client, password):
     assert get_field_errors(response) == {"password": "weak_password"}
 
 
-async def test_register_answers_alike_for_known_and_unknown_identifiers(
+async def test_register_response_is_the_same_for_known_and_unknown_identifiers(
     client, customer, freeze_clock
 ):
     unknown = (await post_registration(client)).json()

@@ -32,7 +32,7 @@ async def test_login_refuses_a_wrong_password(client, customer):
     assert get_error(response) == (401, "invalid_credentials")
 
 
-async def test_login_answers_alike_for_known_and_unknown_identifiers(client, customer):
+async def test_login_response_is_the_same_for_known_and_unknown_identifiers(client, customer):
     known = await post_login(client, customer.identifier, WRONG_PASSWORD)
 
     unknown = await post_login(client, UNKNOWN_IDENTIFIER, WRONG_PASSWORD)

@@ -30,22 +30,22 @@ async def list_accessible_paths(client, routes):
     }
 
 
-async def test_anonymous_visitor_reaches_only_sign_in(visitor, routes):
-    assert await list_accessible_paths(visitor, routes) == {"/sign-in"}
+async def test_anonymous_client_reaches_only_sign_in(anonymous_client, routes):
+    assert await list_accessible_paths(anonymous_client, routes) == {"/sign-in"}
 
 
-async def test_customer_token_reaches_only_sign_in(visitor, customer, routes):
-    visitor.headers["Authorization"] = customer.headers["Authorization"]
-    visitor.cookies[TOKEN_COOKIE] = customer.tokens.access_token
+async def test_customer_token_reaches_only_sign_in(anonymous_client, customer, routes):
+    anonymous_client.headers["Authorization"] = customer.headers["Authorization"]
+    anonymous_client.cookies[TOKEN_COOKIE] = customer.tokens.access_token
 
-    assert await list_accessible_paths(visitor, routes) == {"/sign-in"}
+    assert await list_accessible_paths(anonymous_client, routes) == {"/sign-in"}
 
 
-async def test_password_without_totp_reaches_only_the_code_form(factory, visitor, routes):
+async def test_password_without_totp_reaches_only_the_code_form(factory, anonymous_client, routes):
     staff = await factory.create_staff()
-    await visitor.submit_form("/sign-in", email=staff.email, password=PASSWORD)
+    await anonymous_client.submit_form("/sign-in", email=staff.email, password=PASSWORD)
 
-    assert await list_accessible_paths(visitor, routes) == {"/sign-in", "/sign-in/code"}
+    assert await list_accessible_paths(anonymous_client, routes) == {"/sign-in", "/sign-in/code"}
 
 
 async def test_officer_gets_403_from_exactly_the_admin_routes(officer, routes):
@@ -65,10 +65,10 @@ async def test_every_post_route_refuses_a_missing_csrf_token(admin, routes):
     assert {response.status_code for response in responses} == {403}
 
 
-async def test_csrf_token_of_another_browser_is_refused(officer, visitor):
+async def test_csrf_token_of_another_browser_is_refused(officer, anonymous_client):
     await officer.get("/")
 
-    response = await officer.post("/sign-out", data=await visitor.open_form("/sign-in"))
+    response = await officer.post("/sign-out", data=await anonymous_client.open_form("/sign-in"))
 
     assert response.status_code == 403
 

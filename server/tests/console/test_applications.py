@@ -119,6 +119,7 @@ async def test_refused_approval_writes_no_audit_entry(engine, officer, applicati
     assert await list_audit_actions(engine, application["id"]) == ["application_review_started"]
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_parallel_approval_and_rejection_give_one_decision_and_one_event(
     approved_customer, officer, application, url
 ):

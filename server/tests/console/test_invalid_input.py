@@ -62,7 +62,7 @@ async def test_nul_in_a_text_field_gets_a_message(admin):
     }
 
 
-async def test_file_in_a_form_gives_an_error_page(visitor):
-    response = await visitor.post("/sign-in", files={"email": b"content"})
+async def test_file_in_a_form_gives_an_error_page(anonymous_client):
+    response = await anonymous_client.post("/sign-in", files={"email": b"content"})
 
     assert "This request is not valid" in get_page_text(response)

@@ -6,14 +6,14 @@ from tests.support.console import get_field_messages, get_page_text
 FIELDS = BUSINESS_LOAN.model_dump(mode="json")
 
 
-async def test_new_product_reaches_the_api(admin, customer):
+async def test_new_product_is_listed_by_the_api(admin, customer):
     await admin.submit_form("/products/new", **FIELDS)
 
     [product] = (await customer.get("/products")).json()
     assert product.items() >= BUSINESS_LOAN.model_dump(mode="json", by_alias=True).items()
 
 
-async def test_deactivated_product_leaves_the_api(factory, admin, customer):
+async def test_deactivated_product_is_not_listed_by_the_api(factory, admin, customer):
     product = await factory.create_product()
 
     await admin.submit_form(f"/products/{product.id}", **FIELDS | {"active": ""})

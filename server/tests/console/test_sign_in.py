@@ -39,69 +39,69 @@ async def change_password(client, **overrides):
     return await client.submit_form("/password", **values | overrides)
 
 
-async def test_sign_in_returns_to_the_requested_page(visitor, staff):
-    sign_in_page = await visitor.get("/kyc?status=all")
+async def test_sign_in_returns_to_the_requested_page(anonymous_client, staff):
+    sign_in_page = await anonymous_client.get("/kyc?status=all")
 
-    response = await sign_in(visitor, staff, url=sign_in_page.url)
+    response = await sign_in(anonymous_client, staff, url=sign_in_page.url)
 
     assert response.url.raw_path == b"/console/kyc?status=all"
 
 
-async def test_sign_in_refuses_a_next_url_outside_the_console(visitor, staff):
-    response = await visitor.submit_form(
+async def test_sign_in_refuses_a_next_url_outside_the_console(anonymous_client, staff):
+    response = await anonymous_client.submit_form(
         "/sign-in?next=/privacy", email=staff.email, password=PASSWORD
     )
 
     assert response.status_code == 400
 
 
-async def test_sign_in_ignores_the_case_and_outer_spaces_of_the_email(visitor, staff):
-    response = await visitor.submit_form(
+async def test_sign_in_ignores_the_case_and_outer_spaces_of_the_email(anonymous_client, staff):
+    response = await anonymous_client.submit_form(
         "/sign-in", email=f" {staff.email.upper()} ", password=PASSWORD
     )
 
     assert response.url.path == "/console/sign-in/code"
 
 
-async def test_throttled_sign_in_says_when_to_retry(visitor, staff, freeze_clock):
+async def test_throttled_sign_in_says_when_to_retry(anonymous_client, staff, freeze_clock):
     for _ in range(WRONG_PASSWORD_LIMIT.max_hit_count):
-        await visitor.submit_form("/sign-in", email=staff.email, password="wrong")
+        await anonymous_client.submit_form("/sign-in", email=staff.email, password="wrong")
 
-    response = await visitor.submit_form("/sign-in", email=staff.email, password=PASSWORD)
+    response = await anonymous_client.submit_form("/sign-in", email=staff.email, password=PASSWORD)
 
     assert "Too many attempts. Try again in 15 minutes." in get_page_text(response)
 
 
 @pytest.mark.parametrize("code", ["12345", "ກຂຄ"])
-async def test_wrong_code_gets_a_message(visitor, staff, code):
-    await visitor.submit_form("/sign-in", email=staff.email, password=PASSWORD)
+async def test_wrong_code_gets_a_message(anonymous_client, staff, code):
+    await anonymous_client.submit_form("/sign-in", email=staff.email, password=PASSWORD)
 
-    response = await visitor.submit_form("/sign-in/code", code=code)
+    response = await anonymous_client.submit_form("/sign-in/code", code=code)
 
     assert "This code is wrong" in get_page_text(response)
 
 
-async def test_code_form_hides_the_secret_after_enrolment(visitor, staff):
-    response = await visitor.submit_form("/sign-in", email=staff.email, password=PASSWORD)
+async def test_code_form_hides_the_secret_after_enrolment(anonymous_client, staff):
+    response = await anonymous_client.submit_form("/sign-in", email=staff.email, password=PASSWORD)
 
     assert staff.totp_secret not in response.text
 
 
-async def test_temporary_password_opens_only_the_password_form(visitor, new_credentials):
-    await sign_in(visitor, new_credentials.staff, new_credentials.temporary_password)
+async def test_temporary_password_opens_only_the_password_form(anonymous_client, new_credentials):
+    await sign_in(anonymous_client, new_credentials.staff, new_credentials.temporary_password)
 
-    response = await visitor.get("/customers")
+    response = await anonymous_client.get("/customers")
 
     assert response.url.path == "/console/password"
 
 
-async def test_every_cookie_is_secure_and_http_only(visitor, staff):
-    await sign_in(visitor, staff, url="/sign-in?lang=en")
+async def test_every_cookie_is_secure_and_http_only(anonymous_client, staff):
+    await sign_in(anonymous_client, staff, url="/sign-in?lang=en")
 
     flags = {
         cookie.name: cookie.secure
         and any(map(cookie.has_nonstandard_attr, ["HttpOnly", "httponly"]))
-        for cookie in visitor.cookies.jar
+        for cookie in anonymous_client.cookies.jar
     }
     assert flags == {"kipdee_console": True, "kipdee_language": True, TOKEN_COOKIE: True}
 
@@ -121,12 +121,12 @@ async def test_request_restarts_the_idle_timeout(officer, advance_clock):
     assert await officer.is_signed_in()
 
 
-async def test_sign_out_revokes_the_token(officer, visitor):
-    visitor.cookies[TOKEN_COOKIE] = officer.cookies[TOKEN_COOKIE]
+async def test_sign_out_revokes_the_token(officer, anonymous_client):
+    anonymous_client.cookies[TOKEN_COOKIE] = officer.cookies[TOKEN_COOKIE]
 
     await officer.post("/sign-out", data=await officer.open_form("/"))
 
-    assert not await visitor.is_signed_in()
+    assert not await anonymous_client.is_signed_in()
 
 
 async def test_password_change_signs_out_only_the_other_browsers(app, officer):
@@ -137,12 +137,12 @@ async def test_password_change_signs_out_only_the_other_browsers(app, officer):
     assert (await officer.is_signed_in(), await other_browser.is_signed_in()) == (True, False)
 
 
-async def test_new_password_signs_in(officer, visitor):
+async def test_new_password_signs_in(officer, anonymous_client):
     await change_password(officer)
 
-    await sign_in(visitor, officer.staff, NEW_PASSWORD)
+    await sign_in(anonymous_client, officer.staff, NEW_PASSWORD)
 
-    assert await visitor.is_signed_in()
+    assert await anonymous_client.is_signed_in()
 
 
 @pytest.mark.parametrize(

@@ -63,9 +63,9 @@ def test_every_enum_value_and_collateral_detail_has_a_label():
     ("header", "expected_language"), [("en-GB,en", "en"), ("th", "lo"), ("", "lo")]
 )
 async def test_first_language_is_lao_unless_the_browser_is_english(
-    visitor, header, expected_language
+    anonymous_client, header, expected_language
 ):
-    response = await visitor.get("/sign-in", headers={"Accept-Language": header})
+    response = await anonymous_client.get("/sign-in", headers={"Accept-Language": header})
 
     assert f'<html lang="{expected_language}">' in response.text
 

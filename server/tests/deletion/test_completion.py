@@ -11,6 +11,7 @@ from kipdee.deletion.models import DeletionRequest
 from kipdee.errors import ConflictError
 from kipdee.media.storage import PhotoSize, get_photo_path
 from kipdee.models import Base
+from tests.support.auth import post_forgot, post_refresh
 from tests.support.history import list_audit_actions
 from tests.support.locks import commit_when_blocking
 from tests.support.outbox import deliver_messages
@@ -65,9 +66,7 @@ async def create_erasable_records(factory, customer):
     item = await factory.create_collateral(customer, "verified")
     for status in ["draft", "withdrawn", "rejected"]:
         await factory.create_application(customer, status, collateralIds=[item["id"]])
-    (
-        await customer.post("/auth/forgot", json={"identifier": customer.identifier})
-    ).raise_for_status()
+    (await post_forgot(customer, customer.identifier)).raise_for_status()
     return {*item["photoKeys"], await upload_photo(customer, "red")}
 
 
@@ -208,9 +207,7 @@ async def test_second_completion_is_refused(factory, customer):
 async def test_refresh_reports_the_deleted_account(factory, client, customer):
     await complete_request(factory)
 
-    response = await client.post(
-        "/auth/refresh", json={"refreshToken": customer.tokens.refresh_token}
-    )
+    response = await post_refresh(client, customer.tokens.refresh_token)
 
     assert get_error(response) == (401, "account_deleted")
 

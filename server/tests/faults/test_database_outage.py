@@ -1,18 +1,17 @@
 import asyncio
-import json
 from contextlib import asynccontextmanager
 
 import httpx
 import pytest
 from sqlalchemy import func, select, text
-from websockets import connect
 
-from dev.api_process import run_api_process
 from dev.databases import connect_to_server
 from kipdee.auth.users import lock_active_user
-from kipdee.database import create_database_engine, open_session
+from kipdee.database import open_session
 from kipdee.errors import ServiceUnavailableError
+from kipdee.temporary_engine import open_temporary_engine
 from tests.support.auth import REGISTRATION
+from tests.support.live_updates import receive_message, subscribe_customer, wait_for_close
 from tests.support.polling import wait_until
 from tests.support.responses import get_error
 
@@ -28,17 +27,11 @@ TERMINATE_BLOCKED_CONNECTION = text(
 )
 
 
-@pytest.fixture(scope="module")
-def base_url(tmp_path_factory):
-    with run_api_process(tmp_path_factory.mktemp("outage") / "api.log") as base_url:
-        yield base_url
-
-
 @pytest.fixture
-async def client(base_url, customer):
+async def client(api_url, customer):
     """The customer's client of a healthy API process."""
     async with httpx.AsyncClient(
-        base_url=base_url, headers=customer.headers, timeout=TIMEOUT_SECONDS, trust_env=False
+        base_url=api_url, headers=customer.headers, timeout=TIMEOUT_SECONDS, trust_env=False
     ) as client:
         (await client.get("/health")).raise_for_status()
         yield client
@@ -46,7 +39,7 @@ async def client(base_url, customer):
 
 @asynccontextmanager
 async def simulate_database_outage(engine):
-    """Cut and refuse the connections to the test database only."""
+    """Terminate and refuse the connections to the test database only."""
     name = engine.url.database
     await engine.dispose()
     async with connect_to_server() as connection:
@@ -56,15 +49,6 @@ async def simulate_database_outage(engine):
             yield
         finally:
             await connection.execute(text(f'ALTER DATABASE "{name}" ALLOW_CONNECTIONS true'))
-
-
-@asynccontextmanager
-async def subscribe_customer(base_url, customer):
-    url = base_url.replace("http", "ws") + "/events"
-    async with asyncio.timeout(TIMEOUT_SECONDS), connect(url, proxy=None) as socket:
-        await socket.send(json.dumps({"accessToken": customer.tokens.access_token}))
-        assert json.loads(await socket.recv()) == {"type": "ready"}
-        yield socket
 
 
 @pytest.mark.parametrize(
@@ -83,7 +67,7 @@ async def test_request_returns_503_during_an_outage(engine, client, method, path
     assert get_error(response) == (503, "service_unavailable")
 
 
-async def test_request_returns_503_when_its_connection_is_cut(engine, client, customer):
+async def test_request_returns_503_when_its_connection_is_terminated(engine, client, customer):
     async with open_session(engine) as session:
         await lock_active_user(session, customer.user_id)
         request = asyncio.create_task(client.patch("/me", json={"language": "lo"}))
@@ -104,28 +88,27 @@ async def test_first_requests_after_an_outage_succeed(engine, client):
     assert {response.status_code for response in await send_parallel_requests()} == {200}
 
 
-async def test_outage_tells_a_websocket_to_reconnect(engine, client, base_url, customer):
-    async with subscribe_customer(base_url, customer) as socket, simulate_database_outage(engine):
-        await socket.wait_closed()
+async def test_outage_tells_a_websocket_to_reconnect(engine, client, api_url, customer):
+    async with subscribe_customer(api_url, customer) as socket, simulate_database_outage(engine):
+        await wait_for_close(socket)
 
     assert socket.close_code == CLOSE_CODE_TRY_AGAIN_LATER
 
 
-async def test_live_updates_resume_after_an_outage(engine, client, base_url, customer, factory):
-    async with subscribe_customer(base_url, customer) as socket, simulate_database_outage(engine):
-        await socket.wait_closed()
+async def test_live_updates_resume_after_an_outage(engine, client, api_url, customer, factory):
+    async with subscribe_customer(api_url, customer) as socket, simulate_database_outage(engine):
+        await wait_for_close(socket)
 
-    async with subscribe_customer(base_url, customer) as socket:
+    async with subscribe_customer(api_url, customer) as socket:
         item = await factory.create_collateral(customer)
 
-        assert json.loads(await socket.recv())["refId"] == item["id"]
+        assert (await receive_message(socket))["refId"] == item["id"]
 
 
 async def test_query_that_exceeds_the_timeout_counts_as_an_outage():
-    engine = create_database_engine(query_timeout_seconds=0.5)
-
     with pytest.raises(ServiceUnavailableError):
-        async with open_session(engine) as session:
+        async with (
+            open_temporary_engine(query_timeout_seconds=0.5) as engine,
+            open_session(engine) as session,
+        ):
             await session.execute(select(func.pg_sleep(TIMEOUT_SECONDS)))
-
-    await engine.dispose()

@@ -41,6 +41,7 @@ async def test_delivered_message_is_deleted(engine):
     assert await count_rows(engine, OutboxMessage) == 0
 
 
+@pytest.mark.usefixtures("full_pool")
 async def test_concurrent_deliveries_send_each_message_once(engine):
     recipients = [f"customer{index:02}@example.com" for index in range(30)]
     await enqueue_messages(engine, *recipients)

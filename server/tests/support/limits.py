@@ -1,4 +1,4 @@
-"""Brings a user close to a limit without one request per record."""
+"""Sets row counts and hit counts directly, without one request for each."""
 
 import uuid
 

@@ -5,7 +5,7 @@ CHUNK_BYTES = 64 * 1024
 
 
 class TcpProxy:
-    """Forwards a free loopback port to a server, so that a test can cut only its own traffic."""
+    """Forwards a free loopback port to a server, so that a test can stop only its own traffic."""
 
     def __init__(self, upstream_host, upstream_port):
         self.upstream_address = (upstream_host, upstream_port)
