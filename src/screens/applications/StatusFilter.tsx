@@ -1,7 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
-import { View } from 'react-native';
+import { View, type ScrollView } from 'react-native';
 import Chip from '../../components/Chip';
 import HorizontalScroll from '../../components/layout/HorizontalScroll';
 import {
