@@ -5,6 +5,7 @@ from urllib.parse import urlencode
 
 from fastapi import FastAPI, Request, Response
 from fastapi.exceptions import RequestValidationError
+from starlette.datastructures import URL
 from starlette.exceptions import HTTPException
 
 from kipdee.console.authentication import PasswordChangeRequiredError, SignInRequiredError
@@ -48,9 +49,10 @@ def render_error(
 
 
 async def redirect_to_sign_in(request: Request, error: SignInRequiredError) -> Response:
+    if request.url.path in {"/console/sign-in/code", "/console/sign-out"}:
+        # Neither URL opens after a sign-in. The query of the code form holds the original `next`.
+        return redirect_to(str(URL(path="/console/sign-in", query=request.url.query)))
     # Every other form posts to the URL of its own page, so `next` can reopen it.
-    if request.url.path == "/console/sign-out":
-        return redirect_to("/console/sign-in")
     next_url = request.url.replace(scheme="", netloc="")
     return redirect_to(f"/console/sign-in?{urlencode({'next': next_url})}")
 

@@ -47,6 +47,20 @@ async def test_sign_in_returns_to_the_requested_page(anonymous_client, staff):
     assert response.url.raw_path == b"/console/kyc?status=all"
 
 
+async def test_sign_in_returns_to_the_requested_page_after_the_code_form_times_out(
+    anonymous_client, staff, advance_clock
+):
+    code_page = await anonymous_client.submit_form(
+        "/sign-in?next=/console/kyc", email=staff.email, password=PASSWORD
+    )
+    advance_clock(minutes=15)
+    sign_in_page = await anonymous_client.get(code_page.url)
+
+    response = await sign_in(anonymous_client, staff, url=sign_in_page.url)
+
+    assert response.url.path == "/console/kyc"
+
+
 async def test_sign_in_refuses_a_next_url_outside_the_console(anonymous_client, staff):
     response = await anonymous_client.submit_form(
         "/sign-in?next=/privacy", email=staff.email, password=PASSWORD
