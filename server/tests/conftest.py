@@ -1,3 +1,4 @@
+import asyncio
 from contextlib import AsyncExitStack
 from datetime import timedelta
 
@@ -7,10 +8,11 @@ from hypothesis import settings
 from sqlalchemy import text
 
 from dev.api_process import run_api_process
-from dev.databases import use_temporary_storage
+from dev.databases import connect_to_server, use_temporary_storage
 from dev.environment import load_environment
 from kipdee.app import create_app
 from kipdee.clock import get_current_time
+from kipdee.database import get_database_url
 from kipdee.models import Base
 from kipdee.staff.models import StaffRole
 from tests.support.console import create_signed_in_client
@@ -28,10 +30,18 @@ EMPTY_TABLES = text(f"""
 """)
 
 
+async def disable_synchronous_commit():
+    """Skip the WAL flush of each commit, which matters only if PostgreSQL itself crashes."""
+    name = get_database_url().database
+    async with connect_to_server() as connection:
+        await connection.execute(text(f'ALTER DATABASE "{name}" SET synchronous_commit = off'))
+
+
 @pytest.fixture(scope="session", autouse=True)
 def temporary_storage():
     load_environment()
     with use_temporary_storage():
+        asyncio.run(disable_synchronous_commit())
         yield
 
 

@@ -4,8 +4,11 @@ import asyncio
 import re
 
 import pytest
+from sqlalchemy import update
 
 from kipdee.auth.models import AuthSession
+from kipdee.clock import get_current_time
+from kipdee.database import open_session
 from kipdee.language import Language
 from kipdee.outbox.templates import OFFICER_UPDATE
 from tests.support.auth import post_registration
@@ -15,20 +18,21 @@ from tests.support.smtp import SmtpServer
 from tests.support.worker import create_broker, run_worker_and_beat
 
 
-@pytest.fixture
-async def smtp_server(tmp_path):
-    async with SmtpServer(tmp_path) as server:
+@pytest.fixture(scope="module")
+async def smtp_server(tmp_path_factory):
+    async with SmtpServer(tmp_path_factory.mktemp("smtp")) as server:
         yield server
 
 
-@pytest.fixture
+@pytest.fixture(scope="module")
 async def broker():
     async with create_broker() as broker:
         yield broker
 
 
-@pytest.fixture(autouse=True)
-async def celery_app(engine, smtp_server, broker):
+@pytest.fixture(scope="module", autouse=True)
+async def celery_app(smtp_server, broker):
+    """One worker serves every test, because its shutdown takes 4 seconds."""
     settings = smtp_server.create_worker_settings(
         redis_url=broker.url, redis_key_prefix=broker.key_prefix
     )
@@ -92,8 +96,9 @@ async def test_code_arrives_after_a_broker_outage(client, smtp_server, broker, c
     assert (await verify_emailed_code(client, smtp_server, challenge_id)).status_code == 200
 
 
-async def test_worker_runs_a_cleanup_task(engine, customer, celery_app, advance_clock):
-    advance_clock(days=31)
+async def test_worker_runs_a_cleanup_task(engine, customer, celery_app):
+    async with open_session(engine) as session:
+        await session.execute(update(AuthSession).values(expires_at=get_current_time()))
 
     await asyncio.to_thread(celery_app.send_task, "delete_expired_rows")
 

@@ -100,14 +100,22 @@ async def test_new_photo_clears_the_decision(factory, customer):
 
 
 @for_each_decided_status
-async def test_edit_records_no_event_or_message(factory, engine, customer, status):
+async def test_edit_records_no_event(factory, customer, status):
     item = await factory.create_collateral(customer, status)
     earlier_events = await list_events(customer, item)
-    await deliver_messages(engine)
 
-    await patch_collateral(customer, item, description="Orchard")
+    (await patch_collateral(customer, item, description="Orchard")).raise_for_status()
 
     assert await list_events(customer, item) == earlier_events
+
+
+@for_each_decided_status
+async def test_edit_sends_no_message(factory, engine, customer, status):
+    item = await factory.create_collateral(customer, status)
+    await deliver_messages(engine)
+
+    (await patch_collateral(customer, item, description="Orchard")).raise_for_status()
+
     assert await deliver_messages(engine) == []
 
 

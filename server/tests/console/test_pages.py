@@ -49,11 +49,17 @@ async def test_markup_in_the_search_text_is_escaped(officer):
     assert "<em>" not in response.text
 
 
-async def test_pages_have_a_content_security_policy_and_no_inline_code(factory, admin):
+async def test_pages_have_a_content_security_policy(factory, admin):
     for page in await arrange_pages(factory):
         response = await admin.get(page.url)
 
         assert response.headers["Content-Security-Policy"].startswith("default-src 'self';")
+
+
+async def test_pages_have_no_inline_code(factory, admin):
+    for page in await arrange_pages(factory):
+        response = await admin.get(page.url)
+
         assert INLINE_CODE.search(response.text) is None, page.path
 
 

@@ -3,7 +3,6 @@ import pytest
 
 from kipdee.console.authentication import TOKEN_COOKIE
 from kipdee.database import open_session
-from kipdee.staff.authentication import WRONG_PASSWORD_LIMIT
 from kipdee.staff.models import StaffRole
 from kipdee.staff.service import StaffFields, create_staff
 from tests.support.console import create_signed_in_client, get_field_messages, get_page_text
@@ -78,7 +77,7 @@ async def test_sign_in_ignores_the_case_and_outer_spaces_of_the_email(anonymous_
 
 
 async def test_throttled_sign_in_says_when_to_retry(anonymous_client, staff, freeze_clock):
-    for _ in range(WRONG_PASSWORD_LIMIT.max_hit_count):
+    for _ in range(10):
         await anonymous_client.submit_form("/sign-in", email=staff.email, password="wrong")
 
     response = await anonymous_client.submit_form("/sign-in", email=staff.email, password=PASSWORD)

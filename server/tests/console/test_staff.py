@@ -1,10 +1,15 @@
 from tests.support.console import get_page_text
 
 
-async def test_duplicate_email_is_refused_and_the_input_stays(admin):
+async def test_duplicate_email_is_refused(admin):
     response = await admin.submit_form("/staff/new", name="Noy", email=admin.staff.email.upper())
 
     assert "Another staff member already has this email." in get_page_text(response)
+
+
+async def test_refused_form_keeps_the_input(admin):
+    response = await admin.submit_form("/staff/new", name="Noy", email=admin.staff.email)
+
     assert 'value="Noy"' in response.text
 
 

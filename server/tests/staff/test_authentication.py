@@ -4,10 +4,9 @@ import time
 import pyotp
 import pytest
 
+from kipdee.database import open_session
 from kipdee.errors import RateLimitError
 from kipdee.staff.authentication import (
-    WRONG_CODE_LIMIT,
-    WRONG_PASSWORD_LIMIT,
     WrongCredentialsError,
     WrongTotpCodeError,
     complete_sign_in,
@@ -16,6 +15,7 @@ from kipdee.staff.authentication import (
 from kipdee.staff.service import deactivate_staff, reactivate_staff, reset_credentials
 from tests.support.factory import PASSWORD
 from tests.support.history import list_audit_actions
+from tests.support.locks import commit_when_blocking
 from tests.support.transactions import call_in_transaction
 
 
@@ -34,7 +34,7 @@ async def submit_password(engine, email, password=PASSWORD):
 
 
 async def exhaust_password_attempts(engine, email):
-    for _ in range(WRONG_PASSWORD_LIMIT.max_hit_count):
+    for _ in range(10):
         with pytest.raises(WrongCredentialsError):
             await submit_password(engine, email, "wrong")
 
@@ -83,6 +83,14 @@ async def test_deactivated_staff_member_cannot_sign_in(engine, staff):
         await submit_password(engine, staff.email)
 
 
+async def test_sign_in_is_refused_after_a_concurrent_deactivation(engine, staff):
+    async with open_session(engine) as session:
+        await deactivate_staff(session, staff.id, staff.id)
+
+        with pytest.raises(WrongCredentialsError):
+            await commit_when_blocking(session, submit_password(engine, staff.email))
+
+
 async def test_reactivated_staff_member_can_sign_in(engine, staff):
     await call_in_transaction(engine, deactivate_staff, staff.id, staff.id)
 
@@ -113,8 +121,8 @@ async def test_code_is_single_use_under_parallel_requests(engine, staff):
     assert {type(result) for result in results} == {str, WrongTotpCodeError}
 
 
-async def test_wrong_codes_are_throttled(engine, staff):
-    for _ in range(WRONG_CODE_LIMIT.max_hit_count):
+async def test_sign_in_is_throttled_after_5_wrong_codes(engine, staff):
+    for _ in range(5):
         with pytest.raises(WrongTotpCodeError):
             await submit_code(engine, staff, step_offset=10)
 
