@@ -1,16 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
+import { listSeriousViolations } from '../support/accessibility';
 import { visitEveryPage } from './visitEveryPage';
-
-async function listSeriousViolations(page: Page): Promise<string[]> {
-  // Legacy mode does not open a second tab for each page; no page has a frame.
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .analyze();
-  return violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`));
-}
 
 for (const [language, colorScheme] of [
   ['en', 'light'],

@@ -24,6 +24,11 @@ const test = base.extend<{ adminPage: Page }>({
 
 const getHeading = (page: Page) => page.getByRole('heading', { level: 1 });
 
+async function openStaffMember(adminPage: Page, name: string) {
+  await clickLink(adminPage, 'Staff');
+  await clickLink(adminPage, name);
+}
+
 test('an enrolled officer signs in with a password and a TOTP code', async ({
   page,
   adminPage,
@@ -49,8 +54,7 @@ test('deactivation signs an officer out at once', async ({
 }) => {
   const account = await createStaffAccount(adminPage);
   await completeFirstSignIn(page, account);
-  await clickLink(adminPage, 'Back to staff');
-  await clickLink(adminPage, account.name);
+  await openStaffMember(adminPage, account.name);
 
   await clickLink(adminPage, 'Deactivate account');
   await clickButton(adminPage, 'Deactivate account');
@@ -66,8 +70,7 @@ test('after a reset, the temporary password leads to a new enrolment', async ({
 }) => {
   const account = await createStaffAccount(adminPage);
   await completeFirstSignIn(page, account);
-  await clickLink(adminPage, 'Back to staff');
-  await clickLink(adminPage, account.name);
+  await openStaffMember(adminPage, account.name);
 
   await clickLink(adminPage, 'Reset password and authenticator');
   await clickButton(adminPage, 'Reset');
@@ -78,8 +81,7 @@ test('after a reset, the temporary password leads to a new enrolment', async ({
 });
 
 test('the last administrator cannot be deactivated', async ({ adminPage }) => {
-  await clickLink(adminPage, 'Staff');
-  await clickLink(adminPage, 'Vanh Sisoulath');
+  await openStaffMember(adminPage, 'Vanh Sisoulath');
 
   await clickLink(adminPage, 'Deactivate account');
   await clickButton(adminPage, 'Deactivate account');
