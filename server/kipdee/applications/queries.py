@@ -1,7 +1,6 @@
 import uuid
-from collections.abc import Sequence
 
-from sqlalchemy import RowMapping, Select, bindparam, select
+from sqlalchemy import Select, bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
@@ -10,9 +9,10 @@ from kipdee.applications.schemas import ApplicationSummaryRead
 from kipdee.database import add_row_lock
 from kipdee.errors import NotFoundError
 
+SUMMARY_FIELDS = list(ApplicationSummaryRead.model_fields)
 # The most requested query: built once, and without the cost of loading ORM instances.
 SELECT_SUMMARIES = (
-    select(*(getattr(LoanApplication, name) for name in ApplicationSummaryRead.model_fields))
+    select(*(getattr(LoanApplication, name) for name in SUMMARY_FIELDS))
     .where(LoanApplication.user_id == bindparam("user_id"))
     .order_by(LoanApplication.created_at.desc())
 )
@@ -20,9 +20,10 @@ SELECT_SUMMARIES = (
 
 async def list_application_summaries(
     session: AsyncSession, user_id: uuid.UUID
-) -> Sequence[RowMapping]:
-    result = await session.execute(SELECT_SUMMARIES, {"user_id": user_id})
-    return result.mappings().all()
+) -> list[dict[str, object]]:
+    rows = await session.execute(SELECT_SUMMARIES, {"user_id": user_id})
+    # Pydantic validates a dict several times faster than a `RowMapping`.
+    return [dict(zip(SUMMARY_FIELDS, row, strict=True)) for row in rows]
 
 
 def select_application(user_id: uuid.UUID, application_id: uuid.UUID) -> Select[LoanApplication]:

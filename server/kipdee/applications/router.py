@@ -1,8 +1,6 @@
 import uuid
-from collections.abc import Sequence
 
 from fastapi import APIRouter
-from sqlalchemy import RowMapping
 
 from kipdee.applications import queries, service
 from kipdee.applications.models import LoanApplication
@@ -20,7 +18,7 @@ router = APIRouter(prefix="/applications", tags=["applications"])
 
 
 @router.get("", response_model=list[ApplicationSummaryRead])
-async def list_applications(session: Session, user: CurrentUser) -> Sequence[RowMapping]:
+async def list_applications(session: Session, user: CurrentUser) -> list[dict[str, object]]:
     """List the customer's applications, newest first."""
     return await queries.list_application_summaries(session, user.id)
 
