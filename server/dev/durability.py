@@ -15,13 +15,15 @@ from dev.api_process import run_api_process
 from dev.sample_customers import create_decision, create_user, submit_sample_kyc
 from dev.sample_data import create_enrolled_staff
 from dev.sample_products import BUSINESS_LOAN
+from dev.sample_requests import create_application_body, create_collateral_body
 from dev.specimens import draw_specimen
 from kipdee.auth.sessions import start_auth_session
-from kipdee.database import create_database_engine, open_session
+from kipdee.database import open_session
 from kipdee.kyc.decisions import approve_kyc
 from kipdee.media.images import process_photo
 from kipdee.products.service import create_product
 from kipdee.staff.models import StaffRole
+from kipdee.temporary_engine import open_temporary_engine
 
 KILL_COUNT = 20
 WRITER_COUNT = 8
@@ -82,28 +84,14 @@ class Writer:
         return key
 
     async def _create_collateral(self, photo_key: str) -> str:
-        collateral_id = str(uuid.uuid4())
-        fields = {
-            "id": collateral_id,
-            "type": "land",
-            "description": "Rice field",
-            "estimatedValue": random.randrange(1, 10**9),
-            "details": {"titleNumber": "0106-0482", "areaSquareMeters": 3200},
-            "photoKeys": [photo_key],
-        }
+        fields = create_collateral_body(photo_key)
+        collateral_id: str = fields["id"]
         await self._send_request("POST", "/collateral", json=fields)
         self._acknowledge_record(f"/collateral/{collateral_id}", fields)
         return collateral_id
 
     async def _submit_application(self, product_id: str, collateral_id: str) -> None:
-        fields = {
-            "productId": product_id,
-            "amount": random.randint(BUSINESS_LOAN.min_amount, BUSINESS_LOAN.max_amount),
-            "termMonths": BUSINESS_LOAN.max_term_months,
-            "purposeCategory": "agriculture",
-            "purposeText": "Seed and fertilizer for the wet season.",
-            "collateralIds": [collateral_id],
-        }
+        fields = create_application_body(product_id, collateral_id)
         draft = await self._send_request("POST", "/applications", json=fields)
         path = f"/applications/{draft['id']}"
         self._acknowledge_record(path, fields)
@@ -153,9 +141,8 @@ async def write_and_kill(
 
 async def create_approved_customers() -> list[dict[str, str]]:
     """Store a product and `WRITER_COUNT` customers, and return each one's request headers."""
-    engine = create_database_engine()
     customer_headers = []
-    async with open_session(engine) as session:
+    async with open_temporary_engine() as engine, open_session(engine) as session:
         admin = create_enrolled_staff("Vanh Sisoulath", StaffRole.ADMIN, hashed_password="")
         session.add(admin)
         for index in range(WRITER_COUNT):
@@ -165,5 +152,4 @@ async def create_approved_customers() -> list[dict[str, str]]:
             tokens = await start_auth_session(session, user.id)
             customer_headers.append({"Authorization": f"Bearer {tokens.access_token}"})
         await create_product(session, admin.id, BUSINESS_LOAN)
-    await engine.dispose()
     return customer_headers
