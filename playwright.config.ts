@@ -14,6 +14,7 @@ const DESKTOP = { baseURL: API_URL, viewport: { width: 1360, height: 860 } };
 export default defineConfig({
   outputDir: `test-results/${API_PORT}`,
   fullyParallel: true,
+  workers: '75%',
   forbidOnly: true,
   reporter: 'list',
   timeout: 120_000,

@@ -97,6 +97,8 @@ export function createServices({
       queryCache.restoreQueries(),
     ]);
     await session.deleteOrphanedData();
+    // Android can mount the app again in a process that was left unlocked.
+    lock.lockIfInactive();
   }
 
   return {

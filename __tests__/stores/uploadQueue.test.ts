@@ -161,6 +161,17 @@ describe('a slow upload', () => {
     });
   });
 
+  it('waits beyond 30 seconds for bytes that are in the socket buffer', async () => {
+    services.device.fileTransfer.reportProgress(1);
+
+    await jest.advanceTimersByTimeAsync(2 * STALL_TIMEOUT_MS);
+
+    expect(getProgress()).toMatchObject({
+      activeFileName: FIRST_PHOTO,
+      failureCount: 0,
+    });
+  });
+
   it('gives way to the next photo when its photo is removed', async () => {
     await services.uploadQueue.removePhoto(FIRST_PHOTO);
     await flushPromises();

@@ -172,10 +172,7 @@ test('11b. offline, submit is blocked', async ({ app }) => {
   await flows.launchSignedIn(app, accounts.customers.approved);
   await flows.openApplicationForm(app);
   await app.setOffline(true);
-  await flows.fillApplicationForm(app);
-  await app.pressButton('common.next');
-  await app.pressButton('collateralPicker.review');
-  await app.page.getByRole('checkbox').click();
+  await flows.fillApplicationWithoutCollateral(app);
 
   await app.pressButton('review.submit');
 

@@ -19,7 +19,7 @@ export async function fillRegistration(app: AppDriver, phone: string) {
   await app.getByRole('checkbox', 'register.acceptPrivacy').click();
 }
 
-export async function enterCode(app: AppDriver, recipient: string) {
+async function enterCode(app: AppDriver, recipient: string) {
   await app.fillField('code.label', await receiveCode(recipient));
   await app.pressButton('common.continue');
 }
@@ -63,7 +63,7 @@ export async function unlockWithPassword(
   await app.pressButton('lock.unlock');
 }
 
-export async function fillAddress(app: AppDriver) {
+async function fillAddress(app: AppDriver) {
   await app.chooseOption('kyc.province', /Vientiane Capital|ນະຄອນຫຼວງວຽງຈັນ/);
   await app.chooseOption('kyc.district', /Xaysetha|ໄຊເສດຖາ/);
   await app.fillField('kyc.village', 'Phonthan');
@@ -129,6 +129,14 @@ export async function fillApplicationForm(app: AppDriver) {
   await app.fillField('applicationForm.purposeText', PURPOSE_TEXT);
 }
 
+/** From the application form to Review & Submit, with the declaration accepted. */
+export async function fillApplicationWithoutCollateral(app: AppDriver) {
+  await fillApplicationForm(app);
+  await app.pressButton('common.next');
+  await app.pressButton('collateralPicker.review');
+  await app.getByRole('checkbox', 'review.declaration').click();
+}
+
 export async function takeCollateralPhoto(app: AppDriver, number: number) {
   await app.pressButton('photos.source.camera');
   await app.getRow(app.t('photos.numbered', { number })).waitFor();
@@ -156,7 +164,7 @@ export async function fillApplicationWithLand(app: AppDriver) {
 
 /** Returns the reference of the submitted application. */
 export async function declareAndSubmit(app: AppDriver): Promise<string> {
-  await app.page.getByRole('checkbox').click();
+  await app.getByRole('checkbox', 'review.declarationWithCollateral').click();
   await app.pressButton('review.submit');
   return app.getText(/^KD-\d+$/).innerText();
 }

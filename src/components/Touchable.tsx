@@ -7,10 +7,7 @@ import {
 } from 'react-native';
 import { useServices } from '../hooks/useServices';
 
-export interface TouchableProps extends Omit<
-  PressableProps,
-  'style' | 'onPress'
-> {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }

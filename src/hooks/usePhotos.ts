@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
@@ -10,7 +11,7 @@ import { useServices } from './useServices';
 
 const PHOTO_PICK_KEY = ['photoPick'];
 
-export interface PhotoPickFailure {
+interface PhotoPickFailure {
   source: PhotoSource;
   status: 'denied' | 'failed';
 }
@@ -71,6 +72,8 @@ export function usePhotoPicker(
       }
     },
   });
+  // Leaving the screen during the resize would keep the photos out of its draft.
+  usePreventRemove(isPending, () => {});
 
   function pickPhotos(source: PhotoSource): void {
     Keyboard.dismiss();

@@ -8,6 +8,7 @@ import type {
   StackScreenProps,
 } from '@react-navigation/stack';
 import type { ApplicationStatus } from '../services/api/schema';
+import type { IdentifierInput } from '../utils/forms/authForms';
 import type { LoanTerms } from '../utils/repayment';
 
 export type TabParamList = {
@@ -22,7 +23,7 @@ export type StackParamList = {
   Register: undefined;
   VerifyCode: undefined;
   SignIn: { verifiedIdentifier: string } | undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: { identifier: IdentifierInput } | undefined;
   ResetPassword: undefined;
 
   Tabs: NavigatorScreenParams<TabParamList> | undefined;

@@ -9,7 +9,7 @@ const STORAGE_KEY = 'passwordHash';
 const ITERATION_COUNT = 5000;
 const MAX_FAILURE_COUNT = 5;
 
-export interface PasswordHash {
+interface PasswordHash {
   salt: string;
   digest: string;
   failureCount: number;

@@ -20,7 +20,7 @@ const REFUSAL_CODES: ApiErrorCode[] = [
  * A photo picked on this device. Forms refer to photos by id, which is this
  * `fileName`, or the storage key for a photo that came from the server.
  */
-export interface Upload {
+interface Upload {
   fileName: string;
   storageKey?: string;
   refusalCode?: ApiErrorCode;

@@ -2,7 +2,7 @@
 const LINE_HEIGHT_RATIO = 1.65;
 
 // One family per weight: with `fontWeight`, Android falls back to the system font.
-export const fonts = {
+const fonts = {
   regular: 'NotoSansLao-Regular',
   medium: 'NotoSansLao-Medium',
   semiBold: 'NotoSansLao-SemiBold',

@@ -67,6 +67,15 @@ it('keeps the input and offers a retry after 10 seconds without a response', asy
   expect(getField('Password')).toHaveDisplayValue(PASSWORD);
 });
 
+it('carries the typed phone number to Forgot password', async () => {
+  await openSignIn();
+  await fillField('Phone number', '20 5555 1234');
+
+  await pressButton('Forgot password');
+
+  expect(getField('Phone number')).toHaveDisplayValue('20 5555 1234');
+});
+
 it('resets a forgotten password, with a restart while waiting for the code', async () => {
   const app = await openSignIn();
   await pressButton('Forgot password');

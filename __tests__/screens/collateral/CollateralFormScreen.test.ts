@@ -150,6 +150,17 @@ describe('draft', () => {
     expect(getButton('Open: Photo 1')).toBeOnTheScreen();
   });
 
+  it('keeps a photo when Back is pressed during its resize', async () => {
+    const { device } = await renderCollateralForm();
+    const finishResize = device.photoPicker.holdNextPick();
+    await pressButton('Camera');
+    await pressButton('Back');
+
+    await runAndFlush(finishResize);
+
+    expect(getButton('Open: Photo 1')).toBeOnTheScreen();
+  });
+
   it('reopens from the Collateral tab', async () => {
     await renderCollateralForm();
     await fillField('Description', 'Rice field');

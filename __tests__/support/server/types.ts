@@ -18,7 +18,7 @@ type Operation<Name extends Route> =
 
 type JsonContent<Body> = { content: { 'application/json': Body } };
 
-export type RequestBody<Name extends Route> =
+type RequestBody<Name extends Route> =
   Operation<Name> extends { requestBody: { content: infer Content } }
     ? Content[keyof Content]
     : undefined;

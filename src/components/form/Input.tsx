@@ -1,4 +1,5 @@
 import { useState, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { useServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
@@ -32,6 +33,7 @@ const Input = ({
   onChangeText,
   ...props
 }: InputProps) => {
+  const { t } = useTranslation();
   const { colors, isDark } = useTheme();
   const { lock } = useServices();
   const [isFocused, setIsFocused] = useState(false);
@@ -52,6 +54,9 @@ const Input = ({
         keyboardAppearance={isDark ? 'dark' : 'light'}
         placeholderTextColor={colors.textSecondary}
         returnKeyType={onNext ? 'next' : 'done'}
+        inputAccessoryViewButtonLabel={t(
+          onNext ? 'common.next' : 'common.done',
+        )}
         submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
         onSubmitEditing={onNext}
         {...props}

@@ -10,6 +10,7 @@ import ScreenFrame from './ScreenFrame';
 
 interface ListScreenProps<Item> {
   header: ReactNode;
+  footer?: ReactNode;
   /** Scrolls with the list, above its items. */
   listHeader?: ReactNode;
   query: UseQueryResult;
@@ -20,6 +21,7 @@ interface ListScreenProps<Item> {
 
 const ListScreen = <Item extends { id: string }>({
   header,
+  footer,
   listHeader,
   query,
   items,
@@ -29,7 +31,7 @@ const ListScreen = <Item extends { id: string }>({
   const refreshProps = useRefresh([query]);
 
   return (
-    <ScreenFrame header={header}>
+    <ScreenFrame header={header} footer={footer}>
       <FlashList
         {...refreshProps}
         tabIndex={0}

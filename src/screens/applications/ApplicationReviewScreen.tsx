@@ -125,7 +125,7 @@ const ReviewStep = ({ source, product }: ApplicationStepProps) => {
         }
       >
         {items.map(item => (
-          <CollateralRow key={item.id} item={item} />
+          <CollateralRow key={item.id} item={item} hasPhoto />
         ))}
         {items.length === 0 && (
           <AppText color="textSecondary">{t('loan.noCollateral')}</AppText>

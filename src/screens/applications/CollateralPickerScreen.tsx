@@ -5,19 +5,20 @@ import { v4 as createUuid } from 'uuid';
 import AppText from '../../components/AppText';
 import Button from '../../components/Button';
 import ChoiceCard from '../../components/ChoiceCard';
+import DraftWriteWarning from '../../components/form/DraftWriteWarning';
 import Card from '../../components/layout/Card';
-import DraftScreen from '../../components/layout/DraftScreen';
+import ListScreen from '../../components/layout/ListScreen';
 import PageTitle from '../../components/layout/PageTitle';
 import StepHeader from '../../components/layout/StepHeader';
 import CollateralDraftCard from '../../components/loans/CollateralDraftCard';
 import CollateralRow from '../../components/loans/CollateralRow';
 import Notice from '../../components/Notice';
-import QueryPlaceholder from '../../components/states/QueryPlaceholder';
 import StateView from '../../components/states/StateView';
 import { useCollateral } from '../../hooks/useCollateral';
 import { useDrafts, useFormDraft } from '../../hooks/useFormDraft';
 import { useStackNavigation } from '../../hooks/useStackNavigation';
 import type { ScreenProps } from '../../navigation/types';
+import type { Collateral } from '../../services/api/collateral';
 import {
   collateralChoiceSchema,
   MAX_COLLATERAL_COUNT,
@@ -68,6 +69,7 @@ const CollateralStep = ({ source, addedCollateralId }: CollateralStepProps) => {
 
   const footer = (
     <>
+      <DraftWriteWarning />
       {isFull && (
         <Notice
           message={t('collateralPicker.limit', {
@@ -84,18 +86,57 @@ const CollateralStep = ({ source, addedCollateralId }: CollateralStepProps) => {
     </>
   );
 
-  return (
-    <DraftScreen
-      header={<StepHeader step={2} />}
-      queries={[query]}
-      footer={footer}
-    >
+  const listHeader = (
+    <>
       <PageTitle
         title={t('collateralPicker.title')}
         subtitle={t('collateralPicker.subtitle')}
       />
-      {!query.data && <QueryPlaceholder queries={[query]} skeleton="list" />}
-      {query.data?.length === 0 && (
+      <Button
+        variant="secondary"
+        icon="plus"
+        label={t('collateral.add')}
+        onPress={() => handleOpenForm(createUuid())}
+      />
+      {unsavedDrafts.map(draft => (
+        <CollateralDraftCard
+          key={draft.id}
+          values={draft.values}
+          onPress={() => handleOpenForm(draft.id)}
+        />
+      ))}
+    </>
+  );
+
+  const renderItem = (item: Collateral) => {
+    const isSelected = selectedIds.includes(item.id);
+    const isRejected = item.status === 'rejected';
+    return (
+      <ChoiceCard
+        role="checkbox"
+        isSelected={isSelected}
+        isDisabled={isRejected || (isFull && !isSelected)}
+        onPress={() => handleToggle(item.id)}
+      >
+        <CollateralRow item={item} />
+        {isRejected && (
+          <AppText variant="caption" color="danger">
+            {t('errors.collateral_rejected')}
+          </AppText>
+        )}
+      </ChoiceCard>
+    );
+  };
+
+  return (
+    <ListScreen
+      header={<StepHeader step={2} />}
+      footer={footer}
+      listHeader={listHeader}
+      query={query}
+      items={items}
+      renderItem={renderItem}
+      emptyState={
         <Card>
           <StateView
             layout="card"
@@ -104,41 +145,8 @@ const CollateralStep = ({ source, addedCollateralId }: CollateralStepProps) => {
             message={t('collateralPicker.emptyMessage')}
           />
         </Card>
-      )}
-      {items.map(item => {
-        const isSelected = selectedIds.includes(item.id);
-        const isRejected = item.status === 'rejected';
-        return (
-          <ChoiceCard
-            key={item.id}
-            role="checkbox"
-            isSelected={isSelected}
-            isDisabled={isRejected || (isFull && !isSelected)}
-            onPress={() => handleToggle(item.id)}
-          >
-            <CollateralRow item={item} />
-            {isRejected && (
-              <AppText variant="caption" color="danger">
-                {t('errors.collateral_rejected')}
-              </AppText>
-            )}
-          </ChoiceCard>
-        );
-      })}
-      {unsavedDrafts.map(draft => (
-        <CollateralDraftCard
-          key={draft.id}
-          values={draft.values}
-          onPress={() => handleOpenForm(draft.id)}
-        />
-      ))}
-      <Button
-        variant="secondary"
-        icon="plus"
-        label={t('collateral.add')}
-        onPress={() => handleOpenForm(createUuid())}
-      />
-    </DraftScreen>
+      }
+    />
   );
 };
 

@@ -32,7 +32,7 @@ const LinkedCollateral = ({ collateralIds }: LinkedCollateralProps) => {
             navigation.navigate('CollateralDetail', { collateralId: item.id })
           }
         >
-          <CollateralRow item={item} />
+          <CollateralRow item={item} hasPhoto />
         </Touchable>
       ))}
     </Card>

@@ -17,11 +17,14 @@ import {
 
 const ForgotPasswordScreen = ({
   navigation,
+  route,
 }: ScreenProps<'ForgotPassword'>) => {
   const { t } = useTranslation();
   const { authentication } = useServices();
+  const storedIdentifier = useIdentifier();
   const form = useSchemaForm(forgotPasswordSchema, {
-    identifier: createIdentifierInput(useIdentifier()),
+    identifier:
+      route.params?.identifier ?? createIdentifierInput(storedIdentifier),
   });
   const submission = useFormSubmit(
     form,

@@ -65,7 +65,11 @@ const SignInScreen = ({ navigation, route }: ScreenProps<'SignIn'>) => {
           isCompact
           variant="link"
           label={t('auth.forgotPassword')}
-          onPress={() => navigation.navigate('ForgotPassword')}
+          onPress={() =>
+            navigation.navigate('ForgotPassword', {
+              identifier: form.getValues('identifier'),
+            })
+          }
         />
         <Button
           isCompact

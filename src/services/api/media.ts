@@ -9,6 +9,9 @@ import type { MediaKeyRead, MediaUrlsRead } from './schema';
 import type { TokenManager } from './tokens';
 
 const STALL_TIMEOUT_MS = 30_000;
+// Android counts bytes that are still in the socket buffer, so the last ones report no progress.
+const FINAL_STAGE_FRACTION = 0.8;
+const FINAL_STAGE_TIMEOUT_MS = 90_000;
 
 export type PhotoSize = 'full' | 'thumbnail';
 
@@ -19,7 +22,7 @@ interface MediaApiOptions {
   send: SendRequest;
 }
 
-/** Runs a transfer of any duration, and aborts it after 30 seconds without progress. */
+/** Runs a transfer of any duration, and aborts it when its progress stalls. */
 async function runTransfer(
   transfer: (request: TransferRequest) => Promise<TransferResponse>,
   request: TransferRequest,
@@ -41,7 +44,12 @@ async function runTransfer(
       signal: controller.signal,
       onProgress(fraction) {
         clearTimeout(timer);
-        timer = setTimeout(abortTransfer, STALL_TIMEOUT_MS);
+        timer = setTimeout(
+          abortTransfer,
+          fraction < FINAL_STAGE_FRACTION
+            ? STALL_TIMEOUT_MS
+            : FINAL_STAGE_TIMEOUT_MS,
+        );
         request.onProgress(fraction);
       },
     });

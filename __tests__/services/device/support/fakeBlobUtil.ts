@@ -29,7 +29,7 @@ interface RequestConfig {
 
 type ProgressListener = (byteCount: number, totalBytes: number) => void;
 
-export interface FakeRequest {
+interface FakeRequest {
   config: RequestConfig;
   method: string;
   url: string;
