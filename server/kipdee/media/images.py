@@ -13,8 +13,9 @@ MAX_PIXEL_COUNT = 25_000_000
 MAX_ASPECT_RATIO = 100
 PHOTO_EDGE_PIXELS = 2000
 PHOTO_QUALITY = 80
-THUMBNAIL_EDGE_PIXELS = 280
-THUMBNAIL_QUALITY = 60
+# These keep even a square thumbnail of random noise under 25 KB.
+THUMBNAIL_EDGE_PIXELS = 240
+THUMBNAIL_QUALITY = 50
 # ImageOps.exif_transpose also rewrites the other EXIF tags, and raises on one of the wrong type.
 TRANSPOSE_BY_ORIENTATION = {
     2: Image.Transpose.FLIP_LEFT_RIGHT,
@@ -39,12 +40,13 @@ def process_photo(content: bytes) -> ProcessedPhoto:
     if len(content) > MAX_UPLOAD_BYTES:
         raise PayloadTooLargeError(f"byte_count={len(content)} exceeds {MAX_UPLOAD_BYTES}")
     image = decode_jpeg(content)
-    full = encode_jpeg(image, PHOTO_QUALITY)
+    # Optimizing holds the GIL for the whole image, which blocks the event loop at this size.
+    full = encode_jpeg(image, PHOTO_QUALITY, optimize=False)
     image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
     return ProcessedPhoto(
         content_hash=hashlib.sha256(content).hexdigest(),
         full=full,
-        thumbnail=encode_jpeg(image, THUMBNAIL_QUALITY),
+        thumbnail=encode_jpeg(image, THUMBNAIL_QUALITY, optimize=True),
     )
 
 
@@ -74,7 +76,7 @@ def check_dimensions(image: Image.Image) -> None:
         )
 
 
-def encode_jpeg(image: Image.Image, quality: int) -> bytes:
+def encode_jpeg(image: Image.Image, quality: int, *, optimize: bool) -> bytes:
     output = BytesIO()
-    image.save(output, "JPEG", quality=quality, optimize=True)
+    image.save(output, "JPEG", quality=quality, optimize=optimize)
     return output.getvalue()

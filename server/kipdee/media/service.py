@@ -18,8 +18,8 @@ from kipdee.rate_limits.service import RateLimit, commit_hit
 
 UPLOAD_LIMIT = RateLimit("uploads_per_day", 200, timedelta(days=1))
 
-# Two threads bound the memory that concurrent uploads use for decoded pixels.
-image_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="image")
+# One thread bounds the memory that concurrent uploads use for decoded pixels.
+image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 async def process_upload(

@@ -19,7 +19,7 @@ async def urls(customer, key, freeze_clock):
 
 
 @pytest.mark.parametrize(
-    ("url_name", "expected_size"), [("url", (800, 600)), ("thumbnailUrl", (280, 210))]
+    ("url_name", "expected_size"), [("url", (800, 600)), ("thumbnailUrl", (240, 180))]
 )
 async def test_signed_url_returns_the_jpeg_without_a_token(client, urls, url_name, expected_size):
     response = await client.get(urls[url_name])
