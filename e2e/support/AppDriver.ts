@@ -26,7 +26,8 @@ export class AppDriver {
   async restartApp(settings: Partial<PreviewSettings> = {}) {
     const state = { biometrics: 'not enrolled', ...settings };
     await this.page.addInitScript(
-      ([key, value]) => localStorage.setItem(key, value),
+      // about:blank has no storage.
+      ([key, value]) => location.host && localStorage.setItem(key, value),
       [SETTINGS_STORAGE_KEY, JSON.stringify({ state })],
     );
     await this.page.goto(PREVIEW_URL);

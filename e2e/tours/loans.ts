@@ -78,6 +78,9 @@ export const tourCollateral: Tour = async (app, visitScreen) => {
   await app.pressButton('common.back');
   await app.getRow('Motorbike').click();
   await visitScreen('detail', 'collateral.nextSteps.verified');
+  await app.getRow(app.t('photos.numbered', { number: 1 })).click();
+  await visitScreen('photo-viewer', 'collateral.photos');
+  await app.pressButton('common.close');
   await app.pressButton('common.edit');
   await visitScreen('edit', 'collateral.editWarning');
   await app.pressButton('common.back');

@@ -6,4 +6,6 @@ export const sizes = { control: 52, touchTarget: 44 };
 
 export const cardShadow = '0 2px 8px rgba(20, 33, 58, 0.07)';
 
-export const floatingShadow = '0 6px 24px rgba(11, 18, 32, 0.3)';
+// The ring separates the element from a dark card, on which a shadow is invisible.
+export const floatingShadow =
+  '0 6px 24px rgba(11, 18, 32, 0.3), 0 0 0 1px rgba(132, 144, 163, 0.4)';

@@ -85,7 +85,7 @@ const WelcomeScreen = ({ navigation }: ScreenProps<'Welcome'>) => {
 
 const styles = StyleSheet.create({
   screen: { flexGrow: 1 },
-  artwork: { flexGrow: 1, minHeight: 296 },
+  artwork: { flexGrow: 1, minHeight: 276 },
   header: { paddingHorizontal: spacing.xl, paddingTop: spacing.md },
   content: { gap: spacing.md, padding: spacing.xl, paddingBottom: spacing.md },
   benefits: { marginBottom: spacing.sm },
