@@ -11,3 +11,5 @@ prepare_production_process()
 app = RequestLogMiddleware(create_app())
 # Otherwise each full garbage collection scans the imported modules and blocks for about 100 ms.
 gc.freeze()
+# The default of 700 allocations starts a collection every few requests.
+gc.set_threshold(20_000)

@@ -11,11 +11,12 @@ from pwdlib.hashers.argon2 import Argon2Hasher
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 
-# OWASP's Argon2id parameters. Two threads bound the memory that concurrent sign-ins use.
+# OWASP's Argon2id parameters.
 password_helper = PasswordHelper(
     PasswordHash([Argon2Hasher(memory_cost=19 * 1024, time_cost=2, parallelism=1)])
 )
-hash_executor = ThreadPoolExecutor(max_workers=2, thread_name_prefix="password-hash")
+# One thread bounds the memory and the share of the event loop that concurrent sign-ins use.
+hash_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="password-hash")
 
 
 def is_strong_password(password: str) -> bool:
