@@ -48,7 +48,8 @@ const ListRow = ({
 const styles = StyleSheet.create({
   row: { paddingVertical: 10 },
   content: { flex: 1, rowGap: spacing.xs },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // No flexShrink: Yoga gives a row's only growing and shrinking child a basis of 0, so nothing wraps.
+  text: { flexGrow: 1, maxWidth: '100%' },
 });
 
 export default ListRow;

@@ -13,6 +13,8 @@ interface SegmentedControlProps<Value extends string> {
   label: string;
   options: readonly Option<Value>[];
   value: Value;
+  /** Sizes the control by its labels. Otherwise Yoga gives it the parent's full width, even in a row. */
+  isCompact?: boolean;
   onChange(value: Value): void;
 }
 
@@ -20,6 +22,7 @@ const SegmentedControl = <Value extends string>({
   label,
   options,
   value,
+  isCompact,
   onChange,
 }: SegmentedControlProps<Value>) => {
   const { colors } = useTheme();
@@ -41,6 +44,7 @@ const SegmentedControl = <Value extends string>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              !isCompact && styles.growingSegment,
               isEmpty && { backgroundColor: colors.surface },
               isSelected && { backgroundColor: colors.primary },
             ]}
@@ -68,13 +72,13 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
   },
   segment: {
-    flexGrow: 1,
     minHeight: sizes.touchTarget,
     minWidth: 64,
     justifyContent: 'center',
     paddingHorizontal: spacing.sm,
     borderRadius: radii.control - 3,
   },
+  growingSegment: { flexGrow: 1 },
 });
 
 export default SegmentedControl;

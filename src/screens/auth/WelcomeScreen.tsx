@@ -43,6 +43,7 @@ const WelcomeScreen = ({ navigation }: ScreenProps<'Welcome'>) => {
         >
           <Brand color="onGradient" />
           <SegmentedControl
+            isCompact
             label={t('profile.language')}
             options={LANGUAGE_OPTIONS}
             value={language}
