@@ -12,7 +12,13 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
 }
 
-const Touchable = ({ style, onPress, ...props }: TouchableProps) => {
+const Touchable = ({
+  // Android keeps a view disabled when `disabled` changes from true to undefined.
+  disabled = false,
+  style,
+  onPress,
+  ...props
+}: TouchableProps) => {
   const { lock } = useServices();
 
   const handlePress = () => {
@@ -25,6 +31,7 @@ const Touchable = ({ style, onPress, ...props }: TouchableProps) => {
     <Pressable
       role="button"
       {...props}
+      disabled={disabled}
       onPress={handlePress}
       style={({ pressed }) => [style, pressed && styles.pressed]}
     />

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import {
   fillField,
   getAlert,
@@ -49,6 +50,25 @@ it('shows an error and disables Next when the amount exceeds maxAmount', async (
     getAlert('Enter an amount within 1,000,000 – 100,000,000 LAK.'),
   ).toBeOnTheScreen();
   expect(getButton('Next')).toBeDisabled();
+});
+
+it('gives Next an explicit disabled=false, which Android needs, after a correction', async () => {
+  await renderApplicationForm();
+  await fillField('Amount', '120,000,000');
+
+  await fillField('Amount', '25,000,000');
+
+  expect(getButton('Next').props.accessibilityState.disabled).toBe(false);
+});
+
+it('announces the new term after a step button', async () => {
+  await renderApplicationForm();
+
+  await pressButton('One month more');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    '13 months',
+  );
 });
 
 it('regroups the amount after a typed digit', async () => {

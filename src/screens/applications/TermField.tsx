@@ -1,6 +1,6 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import AppText from '../../components/AppText';
 import Chip from '../../components/Chip';
 import Field from '../../components/form/Field';
@@ -33,10 +33,16 @@ const TermField = ({ control, product }: TermsInputProps) => {
     ...new Set(COMMON_TERMS.map(term => clampTerm(term, product))),
   ];
 
+  const handleStep = (step: number) => {
+    const term = clampTerm(value + step, product);
+    onChange(term);
+    AccessibilityInfo.announceForAccessibility(formatMonths(term));
+  };
+
   const renderStepButton = (icon: 'minus' | 'plus', step: number) => (
     <Touchable
       aria-label={t(`applicationForm.termSteps.${icon}`)}
-      onPress={() => onChange(clampTerm(value + step, product))}
+      onPress={() => handleStep(step)}
       style={styles.stepButton}
     >
       <IconTile
@@ -53,12 +59,7 @@ const TermField = ({ control, product }: TermsInputProps) => {
     <Field controller={controller} label={t('loan.term')}>
       <InputBox isInvalid={controller.fieldState.invalid}>
         {renderStepButton('minus', -1)}
-        <AppText
-          aria-live="polite"
-          variant="heading"
-          align="center"
-          style={styles.value}
-        >
+        <AppText variant="heading" align="center" style={styles.value}>
           {formatMonths(value)}
         </AppText>
         {renderStepButton('plus', 1)}
