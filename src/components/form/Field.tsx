@@ -1,5 +1,7 @@
 import {
   useContext,
+  useEffect,
+  useEffectEvent,
   useImperativeHandle,
   useRef,
   type PropsWithChildren,
@@ -7,7 +9,7 @@ import {
 } from 'react';
 import type { FieldError, RefCallBack } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { isValidationKey } from '../../i18n/keys';
 import { spacing } from '../../theme/dimensions';
@@ -48,14 +50,31 @@ const Field = ({
     });
   useAnnouncement(error);
 
+  const scrollToField = () => {
+    if (viewRef.current) {
+      scrollToView?.(viewRef.current);
+    }
+  };
+
   useImperativeHandle(controller.field.ref, () => ({
     focus() {
       inputRef?.current?.focus();
-      if (viewRef.current) {
-        scrollToView?.(viewRef.current);
-      }
+      scrollToField();
     },
   }));
+
+  // The keyboard shrinks the scroll view, which can leave the input or its error under the footer.
+  const handleKeyboardShow = useEffectEvent(() => {
+    if (inputRef?.current?.isFocused()) {
+      scrollToField();
+    }
+  });
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      handleKeyboardShow(),
+    );
+    return () => subscription.remove();
+  }, []);
 
   return (
     <View ref={viewRef} style={styles.field}>

@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: radii.control,
   },
-  // The padding gives back what the border takes, so that the content does not move.
+  // The padding compensates for the wider border, so that the content does not move.
   emphasized: { paddingHorizontal: 13, paddingVertical: 0, borderWidth: 2 },
 });
 

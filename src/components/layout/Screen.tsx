@@ -41,7 +41,12 @@ const Screen = ({
         contentContainerStyle={styles.container}
         refreshControl={queries && <RefreshControl {...refreshProps} />}
       >
-        <View ref={contentRef} style={[styles.content, isBusy && styles.busy]}>
+        <View
+          ref={contentRef}
+          // With view flattening, a change of `isBusy` would reattach the inputs, which blurs them.
+          collapsable={false}
+          style={[styles.content, isBusy && styles.busy]}
+        >
           {queries && <OfflineBanner queries={queries} />}
           <ScrollContext value={scrollToView}>{children}</ScrollContext>
         </View>

@@ -19,6 +19,8 @@ const ScreenFrame = ({ header, footer, children }: ScreenFrameProps) => {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard may cover the spacer for the bottom inset.
+      keyboardVerticalOffset={-insets.bottom}
       style={[
         styles.frame,
         { backgroundColor: colors.background, paddingTop: insets.top },

@@ -31,7 +31,11 @@ const OverlayHost = ({ isHidden, children }: OverlayHostProps) => {
   }, []);
 
   return (
-    <View style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}>
+    <View
+      // With view flattening, a change of `isHidden` would reattach every native screen.
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, isHidden && styles.hidden]}
+    >
       <View
         aria-hidden={isHidden || overlays.length > 0}
         collapsable={false}

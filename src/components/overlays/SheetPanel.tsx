@@ -37,6 +37,7 @@ const SheetPanel = ({ title, onClose, children }: SheetProps) => {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + spacing.xxl }]}
     >
       <Animated.View

@@ -43,7 +43,10 @@ const PhotoListField = <Values extends FieldValues, Output>({
       label={label}
       labelSuffix={t('photos.count', { photoCount: photoIds.length, maxCount })}
     >
-      <View style={[styles.grid, picker.isPicking && styles.busy]}>
+      <View
+        collapsable={false}
+        style={[styles.grid, picker.isPicking && styles.busy]}
+      >
         {photoIds.map((photoId, index) => (
           <EditablePhoto
             key={photoId}
