@@ -1,3 +1,5 @@
+import { createLiveUpdatesApi } from '../../../src/services/api/liveUpdates';
+import { createDeferred } from '../../support/createDeferred';
 import {
   CLOSE_CODE_ABNORMAL,
   CLOSE_CODE_UNAUTHENTICATED,
@@ -98,4 +100,24 @@ it('stays disconnected after unsubscribing', async () => {
   await jest.runAllTimersAsync();
 
   expect(server.listOpenSockets()).toHaveLength(0);
+});
+
+it('closes a socket that was connecting when it unsubscribed', async () => {
+  const { server, tokenManager } = await createSignedInServices();
+  const connection = createDeferred();
+  const { subscribeToUpdates } = createLiveUpdatesApi({
+    baseUrl: 'https://api.kipdee.test',
+    tokenManager,
+    openWebSocket(url) {
+      connection.resolve();
+      return server.openWebSocket(url);
+    },
+  });
+  const unsubscribe = subscribeToUpdates(jest.fn());
+  await connection.promise;
+
+  unsubscribe();
+  await flushPromises();
+
+  expect(server.sockets.map(socket => socket.isClosed)).toEqual([true]);
 });

@@ -19,15 +19,17 @@ export class FakeWebSocket {
   onmessage?: (event: { data: string }) => void;
   onclose?: (event: { code: number }) => void;
   isClosed = false;
+  private isConnecting = true;
 
   constructor(
     readonly url: string,
     private readonly server: SocketServer,
   ) {
     queueMicrotask(() => {
+      this.isConnecting = false;
       if (!server.isReachable) {
         this.close(CLOSE_CODE_ABNORMAL);
-      } else if (!this.isClosed) {
+      } else {
         this.onopen?.();
       }
     });
@@ -42,8 +44,9 @@ export class FakeWebSocket {
     }
   }
 
+  /** As on Android, it does nothing while the socket is connecting. */
   close(code = CLOSE_CODE_NORMAL): void {
-    if (!this.isClosed) {
+    if (!this.isConnecting && !this.isClosed) {
       this.isClosed = true;
       queueMicrotask(() => this.onclose?.({ code }));
     }

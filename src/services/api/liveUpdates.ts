@@ -35,10 +35,16 @@ export function createLiveUpdatesApi({
       }
       return new Promise((_, reject) => {
         socket = openWebSocket(`${baseUrl.replace(/^http/, 'ws')}/events`);
-        socket.onopen = () =>
-          socket?.send(
-            JSON.stringify({ accessToken } satisfies SubscribeMessage),
-          );
+        socket.onopen = () => {
+          if (isSubscribed) {
+            socket?.send(
+              JSON.stringify({ accessToken } satisfies SubscribeMessage),
+            );
+          } else {
+            // Android ignores `close` while the socket is connecting.
+            socket?.close();
+          }
+        };
         socket.onmessage = event => {
           failureCount = 0;
           if (isSubscribed) {
