@@ -7,6 +7,8 @@ import type { KeyValueStorage } from './device/types';
 const STORAGE_KEY = 'passwordHash';
 // Low, because Hermes has no JIT. The Keychain is what protects the hash.
 const ITERATION_COUNT = 5000;
+// Each yield waits for the next frame, which is longer than the default interval of 10 ms.
+const YIELD_INTERVAL_MS = 100;
 const MAX_FAILURE_COUNT = 5;
 
 interface PasswordHash {
@@ -21,6 +23,7 @@ export async function hashPassword(
 ): Promise<PasswordHash> {
   const digest = await pbkdf2Async(sha256, password.normalize('NFC'), salt, {
     c: ITERATION_COUNT,
+    asyncTick: YIELD_INTERVAL_MS,
   });
   return { salt, digest: bytesToHex(digest), failureCount: 0 };
 }
