@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import {
   fillField,
   getAlert,
@@ -125,6 +126,18 @@ describe('Save', () => {
     await pressButton('Photos');
 
     expect(getButton('Save')).toBeDisabled();
+  });
+
+  it('focuses the first invalid input after the type has changed', async () => {
+    await renderCollateralForm();
+    await pressControl('radio', 'Vehicle');
+    await fillField('Description', 'Motorbike');
+
+    await pressButton('Save');
+
+    expect(
+      jest.mocked(TextInput.prototype.focus).mock.contexts.at(-1),
+    ).toHaveProperty('props.aria-label', 'Plate');
   });
 
   it('asks for a photo when there is none', async () => {

@@ -65,6 +65,11 @@ const CollateralForm = ({ navigation, route, item }: CollateralFormProps) => {
     onSuccess: navigation.goBack,
   });
 
+  const handleTypeChange = (newType: Collateral['type']) => {
+    form.setValue('type', newType);
+    // Save finds the first error in registration order, which `reset` rebuilds from the new inputs.
+    form.reset(form.getValues());
+  };
   const focusDetail = (index: number) => {
     const name = detailNames[index];
     form.setFocus(name ? `details.${name}` : 'estimatedValue');
@@ -88,10 +93,7 @@ const CollateralForm = ({ navigation, route, item }: CollateralFormProps) => {
       {item?.status === 'verified' && (
         <Notice tone="warning" message={t('collateral.editWarning')} />
       )}
-      <CollateralTypeGrid
-        value={type}
-        onChange={value => form.setValue('type', value)}
-      />
+      <CollateralTypeGrid value={type} onChange={handleTypeChange} />
       <TextField
         control={control}
         name="description"
