@@ -67,6 +67,7 @@ export function createServices({
   });
   const photos = createPhotos({
     api,
+    drafts,
     photoFiles,
     photoPicker,
     tokenManager,

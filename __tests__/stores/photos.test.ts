@@ -1,10 +1,19 @@
 import { onlineManager } from '@tanstack/react-query';
+import { COLLATERAL_VALUES, DRAFT_ID, KYC_VALUES } from '../support/drafts';
 import {
   createSignedInServices,
   queuePhotos,
   restartServices,
 } from '../support/services';
 import { flushPromises } from '../support/time';
+
+async function createServicesWithUploadedPhoto() {
+  const services = await createSignedInServices();
+  await queuePhotos(services, 1);
+  services.uploadQueue.startQueue();
+  await flushPromises();
+  return services;
+}
 
 it.each(['full', 'thumbnail'] as const)(
   'downloads size=%s from its signed URL, without the access token',
@@ -32,10 +41,7 @@ it('serves a downloaded photo offline after a restart', async () => {
 });
 
 it('serves the key of an uploaded photo from the original file', async () => {
-  const services = await createSignedInServices();
-  await queuePhotos(services, 1);
-  services.uploadQueue.startQueue();
-  await flushPromises();
+  const services = await createServicesWithUploadedPhoto();
 
   expect(await services.photos.getPhotoUri('key-1', 'full')).toBe(
     'file:///photos/photo-1.jpg',
@@ -48,5 +54,35 @@ it('rejects when the download is refused', async () => {
 
   await expect(photos.getPhotoUri('key-front', 'full')).rejects.toMatchObject({
     code: 'service_unavailable',
+  });
+});
+
+describe('deleteStoredPhoto', () => {
+  it.each(['photo-1.jpg', 'key-1'])(
+    'keeps a file that a collateral draft holds as photoId=%s',
+    async photoId => {
+      const { device, drafts, photos } =
+        await createServicesWithUploadedPhoto();
+      drafts.saveDraft('collateral', DRAFT_ID, {
+        ...COLLATERAL_VALUES,
+        photoIds: [photoId],
+      });
+
+      await photos.deleteStoredPhoto('key-1');
+
+      expect([...device.photoFiles.fileNames]).toEqual(['photo-1.jpg']);
+    },
+  );
+
+  it('keeps a file that the KYC draft holds', async () => {
+    const { device, drafts, photos } = await createServicesWithUploadedPhoto();
+    drafts.saveDraft('kyc', 'kyc', {
+      ...KYC_VALUES,
+      backPhotoId: 'photo-1.jpg',
+    });
+
+    await photos.deleteStoredPhoto('key-1');
+
+    expect([...device.photoFiles.fileNames]).toEqual(['photo-1.jpg']);
   });
 });

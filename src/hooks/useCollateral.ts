@@ -1,4 +1,4 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { ignoreNotFound } from '../services/api/ApiError';
 import type { Collateral } from '../services/api/collateral';
 import { queryKeys } from '../services/queryKeys';
@@ -37,16 +37,36 @@ export function useDiscardCollateralDraft(id: string) {
   };
 }
 
-export function useDeleteCollateral(id: string, onDeleted: () => void) {
+/** A copy of an item has the same keys, so its photos stay on the device. */
+function useDeleteUnsharedPhotos({ id, photoKeys }: Collateral) {
+  const { photos } = useServices();
+  const queryClient = useQueryClient();
+  const items = useCollateral().data ?? [];
+
+  return async () => {
+    const otherKeys = items
+      .filter(item => item.id !== id)
+      .flatMap(item => item.photoKeys);
+    const unsharedKeys = photoKeys.filter(key => !otherKeys.includes(key));
+    for (const key of unsharedKeys) {
+      await photos.deleteStoredPhoto(key);
+      queryClient.removeQueries({ queryKey: queryKeys.getPhotoPrefix(key) });
+    }
+  };
+}
+
+export function useDeleteCollateral(item: Collateral, onDeleted: () => void) {
   const { api } = useServices();
   const { removeItem } = useListCache(queryKeys.collateral);
-  const discardDraft = useDiscardCollateralDraft(id);
+  const discardDraft = useDiscardCollateralDraft(item.id);
+  const deleteUnsharedPhotos = useDeleteUnsharedPhotos(item);
   return useMutation({
     async mutationFn() {
-      await api.deleteCollateral(id).catch(ignoreNotFound);
+      await api.deleteCollateral(item.id).catch(ignoreNotFound);
       onDeleted();
-      removeItem(id);
+      removeItem(item.id);
       await discardDraft();
+      await deleteUnsharedPhotos();
     },
   });
 }

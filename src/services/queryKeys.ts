@@ -12,6 +12,7 @@ export const queryKeys = {
   user: ['customer', 'user'],
   products: ['customer', 'products'],
   deletionRequests: ['customer', 'deletionRequests'],
+  getPhotoPrefix: (photoId: string) => ['customer', 'photo', photoId],
   getPhotoKey: (photoId: string, size: PhotoSize) => [
     'customer',
     'photo',

@@ -51,6 +51,14 @@ export function createDrafts(persistence: Persistence) {
     hasDrafts: () =>
       Object.values(store.getState()).some(drafts => drafts.length > 0),
 
+    hasPhoto: (photoId: string) =>
+      listDrafts('collateral').some(({ values }) =>
+        values.photoIds.includes(photoId),
+      ) ||
+      listDrafts('kyc').some(({ values }) =>
+        [values.frontPhotoId, values.backPhotoId].includes(photoId),
+      ),
+
     saveDraft<Kind extends DraftKind>(
       kind: Kind,
       id: string,

@@ -7,35 +7,48 @@ import type {
   PhotoPickResult,
   PhotoSource,
 } from '../services/device/types';
+import type { Drafts } from './drafts';
 import type { UploadQueue } from './uploadQueue';
 
 interface PhotosOptions {
   api: Api;
+  drafts: Drafts;
   photoFiles: PhotoFiles;
   photoPicker: PhotoPicker;
   tokenManager: TokenManager;
   uploadQueue: UploadQueue;
 }
 
-/** Serves every photo from a private file, so that it shows offline and goes at sign-out. */
+function getDownloadName(key: string, size: PhotoSize): string {
+  return `${key}.${size}.jpg`;
+}
+
+/** Serves every photo from a private file, so that it shows offline and is deleted at sign-out. */
 export function createPhotos({
   api,
+  drafts,
   photoFiles,
   photoPicker,
   tokenManager,
   uploadQueue,
 }: PhotosOptions) {
+  /** The server gives equal files the same key, so one key can have several originals. */
+  function listOriginalNames(key: string): string[] {
+    return uploadQueue.store
+      .getState()
+      .uploads.filter(upload => upload.storageKey === key)
+      .map(upload => upload.fileName);
+  }
+
   async function getStoredPhotoUri(
     key: string,
     size: PhotoSize,
   ): Promise<string | null> {
     const signal = tokenManager.getSessionSignal();
-    const fileName = `${key}.${size}.jpg`;
-    const original = uploadQueue.store
-      .getState()
-      .uploads.find(upload => upload.storageKey === key);
+    const fileName = getDownloadName(key, size);
+    const [originalName] = listOriginalNames(key);
     const uri =
-      (original && (await photoFiles.findFileUri(original.fileName))) ??
+      (originalName && (await photoFiles.findFileUri(originalName))) ??
       (await photoFiles.findFileUri(fileName));
     if (uri) {
       return uri;
@@ -68,6 +81,19 @@ export function createPhotos({
       }
       uploadQueue.addPhotos(result.fileNames);
       return result;
+    },
+
+    /** Deletes this device's files of `key`, unless a draft shows one of them. */
+    async deleteStoredPhoto(key: string): Promise<void> {
+      const originalNames = listOriginalNames(key);
+      if ([key, ...originalNames].some(drafts.hasPhoto)) {
+        return;
+      }
+      await Promise.all([
+        ...originalNames.map(uploadQueue.removePhoto),
+        photoFiles.deleteFile(getDownloadName(key, 'full')),
+        photoFiles.deleteFile(getDownloadName(key, 'thumbnail')),
+      ]);
     },
 
     async deleteAllPhotos(): Promise<void> {

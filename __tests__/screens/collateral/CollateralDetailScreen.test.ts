@@ -11,6 +11,7 @@ import {
   submitSignIn,
   suspendApp,
 } from '../../support/actions';
+import { fillLandCollateral, renderCollateralForm } from '../../support/forms';
 import { renderSignedInApp } from '../../support/renderApp';
 import { buildCollateral } from '../../support/server/records';
 
@@ -58,14 +59,59 @@ describe('an unlocked item', () => {
       ),
     ).toBeOnTheScreen();
   });
+});
 
-  it('leaves the list when it is deleted', async () => {
-    await openCollateral();
+describe('Delete', () => {
+  async function deleteOpenItem() {
     await pressButton('Delete');
-
     await pressButton('Yes, delete');
+  }
+
+  it('removes the item from the list', async () => {
+    await openCollateral();
+
+    await deleteOpenItem();
 
     expect(getHeading('No collateral yet')).toBeOnTheScreen();
+  });
+
+  it('deletes the photos that were picked on this phone', async () => {
+    const { device } = await renderCollateralForm();
+    await fillLandCollateral();
+    await pressButton('Save');
+    await openTab('Collateral');
+    await pressButton('Rice field');
+
+    await deleteOpenItem();
+
+    expect([...device.photoFiles.fileNames]).toEqual([]);
+  });
+
+  it('deletes both sizes of a downloaded photo', async () => {
+    const { device } = await openCollateral();
+    await pressButton('Open: Photo 1');
+    await pressButton('Close');
+
+    await deleteOpenItem();
+
+    expect([...device.photoFiles.fileNames]).toEqual([]);
+  });
+
+  it('keeps a photo that another item uses', async () => {
+    const { device } = await renderSignedInApp({
+      collateral: [
+        buildCollateral(),
+        buildCollateral({ id: 'collateral-2', description: 'Orchard' }),
+      ],
+    });
+    await openTab('Collateral');
+    await pressButton('Orchard');
+
+    await deleteOpenItem();
+
+    expect([...device.photoFiles.fileNames]).toEqual([
+      'key-title.thumbnail.jpg',
+    ]);
   });
 });
 

@@ -17,7 +17,7 @@ const CollateralActions = ({ item }: CollateralActionsProps) => {
   const { t } = useTranslation();
   const { drafts } = useServices();
   const navigation = useStackNavigation();
-  const deletion = useDeleteCollateral(item.id, navigation.goBack);
+  const deletion = useDeleteCollateral(item, navigation.goBack);
 
   const handleCopy = () => {
     const collateralId = createUuid();
