@@ -185,13 +185,21 @@ describe('the lock screen', () => {
     expect(getField('Password')).toBeOnTheScreen();
   });
 
-  it('asks for the password and keeps the setting while the sensor is unavailable', async () => {
+  it('asks for the password while the sensor is unavailable', async () => {
     const app = await renderEnrolledApp('enabled');
     app.device.biometrics.isEnrolled = false;
 
     await lockApp(app);
 
     expect(getField('Password')).toBeOnTheScreen();
+  });
+
+  it('keeps the setting while the sensor is unavailable', async () => {
+    const app = await renderEnrolledApp('enabled');
+    app.device.biometrics.isEnrolled = false;
+
+    await lockApp(app);
+
     expect(app.account.getState().biometricUnlock).toBe('enabled');
   });
 });

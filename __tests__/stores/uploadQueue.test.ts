@@ -172,7 +172,7 @@ describe('a slow upload', () => {
     });
   });
 
-  it('gives way to the next photo when its photo is removed', async () => {
+  it('does not block the queue after its photo is removed', async () => {
     await services.uploadQueue.removePhoto(FIRST_PHOTO);
     await flushPromises();
 

@@ -112,14 +112,21 @@ describe('Submit', () => {
     expect(server.records.applications).toEqual([]);
   });
 
-  it('is blocked offline, and does not repeat when the connection returns', async () => {
-    const app = await renderDeclaredReview();
-    await setConnected(app, false);
+  it('is blocked offline, with a message that the draft is saved', async () => {
+    await setConnected(await renderDeclaredReview(), false);
 
     await pressButton('Submit application');
-    await setConnected(app, true);
 
     expect(getAlert('No connection, your draft is saved.')).toBeOnTheScreen();
+  });
+
+  it('does not repeat by itself when the connection returns', async () => {
+    const app = await renderDeclaredReview();
+    await setConnected(app, false);
+    await pressButton('Submit application');
+
+    await setConnected(app, true);
+
     expect(app.server.records.applications).toEqual([]);
   });
 

@@ -172,7 +172,7 @@ describe('the code screen', () => {
     expect(queryButton('Send the code again')).toBeNull();
   });
 
-  it('resends the code after 60 seconds and restarts the countdown', async () => {
+  it('resends the code after 60 seconds', async () => {
     const { server } = await openCodeScreen();
     await advanceTime(60_000);
 
@@ -181,6 +181,14 @@ describe('the code screen', () => {
     expect(server.listRequestBodies('POST /auth/resend')).toEqual([
       { challengeId: 'challenge-1' },
     ]);
+  });
+
+  it('restarts the countdown after Resend', async () => {
+    await openCodeScreen();
+    await advanceTime(60_000);
+
+    await pressButton('Send the code again');
+
     expect(screen.getByText('Send the code again in 1:00')).toBeOnTheScreen();
   });
 

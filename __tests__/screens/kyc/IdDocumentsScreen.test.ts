@@ -23,15 +23,23 @@ import { createSignedInServices } from '../../support/services';
 const PENDING_TITLE = 'We are checking your details';
 
 describe('Submit', () => {
-  it('waits for the photos, then shows the pending status and deletes the draft', async () => {
-    const { drafts, server } = await renderIdDocuments();
+  it('waits for the photos before it shows the pending status', async () => {
+    const { server } = await renderIdDocuments();
     const releaseResponse = server.holdNextResponse('POST /media');
     await takeDocumentPhotos();
-
     await pressButton('Submit for review');
+
     await runAndFlush(releaseResponse);
 
     expect(getHeading(PENDING_TITLE)).toBeOnTheScreen();
+  });
+
+  it('deletes the draft', async () => {
+    const { drafts } = await renderIdDocuments();
+    await takeDocumentPhotos();
+
+    await pressButton('Submit for review');
+
     expect(drafts.hasDrafts()).toBe(false);
   });
 

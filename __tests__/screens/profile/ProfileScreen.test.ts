@@ -77,7 +77,7 @@ describe('Change password', () => {
     await pressButton('Save password');
   }
 
-  it('sends both passwords and confirms the change', async () => {
+  it('sends both passwords', async () => {
     const { server } = await openProfile();
 
     await changePassword();
@@ -85,6 +85,13 @@ describe('Change password', () => {
     expect(server.listRequestBodies('POST /auth/change-password')).toEqual([
       { currentPassword: PASSWORD, newPassword: 'champa2028' },
     ]);
+  });
+
+  it('confirms the change', async () => {
+    await openProfile();
+
+    await changePassword();
+
     expect(screen.getByText('Password changed')).toBeOnTheScreen();
   });
 
