@@ -28,7 +28,7 @@ export class AppDriver {
     await this.page.addInitScript(
       // about:blank has no storage.
       ([key, value]) => location.host && localStorage.setItem(key, value),
-      [SETTINGS_STORAGE_KEY, JSON.stringify({ state })],
+      [SETTINGS_STORAGE_KEY, JSON.stringify({ state })] as const,
     );
     await this.page.goto(PREVIEW_URL);
   }
@@ -66,7 +66,7 @@ export class AppDriver {
   /** Scrolls to the text of `key` and waits until two screenshots in a row are equal. */
   async waitForScreen(key: ParseKeys) {
     await this.getText(this.t(key)).scrollIntoViewIfNeeded();
-    let previousImage = Buffer.of();
+    let previousImage: Buffer = Buffer.of();
     const isStable = async () => {
       const image = await this.page.screenshot({
         scale: 'css',

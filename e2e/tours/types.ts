@@ -3,7 +3,7 @@ import type { ParseKeys } from 'i18next';
 import type { AppDriver } from '../support/AppDriver';
 
 /** Called on each screen state, once the text of `readyKey` is visible. */
-export type VisitScreen = (name: string, readyKey: ParseKeys) => Promise<void>;
+type VisitScreen = (name: string, readyKey: ParseKeys) => Promise<void>;
 
 /** Walks through screens and their states, for screenshots and accessibility checks. */
 export type Tour = (

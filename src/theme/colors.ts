@@ -30,7 +30,7 @@ export const lightColors = {
   transparent: 'transparent',
 };
 
-export type Colors = typeof lightColors;
+type Colors = typeof lightColors;
 export type ColorName = keyof Colors;
 
 /** A colour that has a matching `${tone}Tint` background. */

@@ -32,7 +32,7 @@ type ResponseBody<Name extends Route> =
     : unknown;
 
 /** `id` is the value of the route's path parameter. */
-export type Handler<Name extends Route> = (request: {
+type Handler<Name extends Route> = (request: {
   id: string;
   body: RequestBody<Name>;
 }) => ResponseBody<Name>;
