@@ -9,12 +9,13 @@ from kipdee.applications.schemas import ApplicationSummaryRead
 from kipdee.database import add_row_lock
 from kipdee.errors import NotFoundError
 
+COLUMNS = LoanApplication.__table__.columns
 SUMMARY_FIELDS = list(ApplicationSummaryRead.model_fields)
 # The most requested query: built once, and without the cost of loading ORM instances.
 SELECT_SUMMARIES = (
-    select(*(getattr(LoanApplication, name) for name in SUMMARY_FIELDS))
-    .where(LoanApplication.user_id == bindparam("user_id"))
-    .order_by(LoanApplication.created_at.desc())
+    select(*(COLUMNS[name] for name in SUMMARY_FIELDS))
+    .where(COLUMNS.user_id == bindparam("user_id"))
+    .order_by(COLUMNS.created_at.desc())
 )
 
 
