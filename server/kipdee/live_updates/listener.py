@@ -62,7 +62,7 @@ class NotificationListener:
         while True:
             with suppress(TimeoutError):
                 await asyncio.wait_for(is_closed.wait(), PING_INTERVAL_SECONDS)
-            # Raises when the connection is closed, and when it has gone silent.
+            # Raises when the connection is closed, and when it does not answer.
             await connection.execute("SELECT 1")
 
     def _route_notification(

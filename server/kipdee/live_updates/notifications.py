@@ -10,7 +10,7 @@ CHANNEL = "kipdee_live_updates"
 
 
 class Notification(BaseModel):
-    """A NOTIFY payload: a message for the user's WebSockets, or the order to close one."""
+    """A NOTIFY payload: a message for the user's WebSockets, or a revoked session to close."""
 
     user_id: uuid.UUID
     message: ActivityMessage | None = None

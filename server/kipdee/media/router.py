@@ -1,3 +1,7 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from typing import BinaryIO
+
 from fastapi import APIRouter, Request
 from fastapi.responses import FileResponse
 from starlette.datastructures import UploadFile
@@ -42,7 +46,8 @@ async def upload_photo(request: Request, session: Session, user: CurrentUser) ->
     """Store a JPEG of up to 5 MB and 25 megapixels."""
     # Return the connection to the pool: the body can take minutes on a slow network.
     await session.commit()
-    photo = await service.process_upload(session, user.id, await read_file_part(request))
+    async with open_file_part(request) as file:
+        photo = await service.process_upload(session, user.id, file)
     await lock_active_user(session, user.id)
     return MediaKeyRead(key=await service.store_photo(session, user.id, photo))
 
@@ -63,12 +68,13 @@ def download_photo(signature: str) -> FileResponse:
     return FileResponse(get_signed_photo_path(signature), media_type="image/jpeg")
 
 
-async def read_file_part(request: Request) -> bytes:
+@asynccontextmanager
+async def open_file_part(request: Request) -> AsyncIterator[BinaryIO]:
     try:
         async with request.form(max_files=1) as form:
             file = form.get("file")
             if not isinstance(file, UploadFile):
                 raise InvalidInputError({"file": FieldErrorCode.REQUIRED})
-            return await file.read()
+            yield file.file
     except ClientDisconnect as error:
         raise DomainError(ErrorCode.BAD_REQUEST, "client disconnected during upload") from error

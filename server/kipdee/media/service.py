@@ -4,6 +4,7 @@ import uuid
 from collections.abc import Collection
 from concurrent.futures import ThreadPoolExecutor
 from datetime import timedelta
+from typing import BinaryIO
 
 from sqlalchemy import select
 from sqlalchemy.dialects.postgresql import insert
@@ -23,10 +24,13 @@ image_executor = ThreadPoolExecutor(max_workers=1, thread_name_prefix="image")
 
 
 async def process_upload(
-    session: AsyncSession, user_id: uuid.UUID, content: bytes
+    session: AsyncSession, user_id: uuid.UUID, file: BinaryIO
 ) -> ProcessedPhoto:
     await commit_hit(session, UPLOAD_LIMIT, str(user_id))
-    return await asyncio.get_running_loop().run_in_executor(image_executor, process_photo, content)
+    # Reading in the thread keeps a queued upload on disk, not in memory.
+    return await asyncio.get_running_loop().run_in_executor(
+        image_executor, lambda: process_photo(file.read())
+    )
 
 
 async def store_photo(session: AsyncSession, user_id: uuid.UUID, photo: ProcessedPhoto) -> str:
