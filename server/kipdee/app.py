@@ -61,8 +61,11 @@ def create_app() -> FastAPI:
         docs_url=None,
         redoc_url=None,
     )
-    app.state.engine = create_database_engine(QUERY_TIMEOUT_SECONDS)
-    app.state.autocommit_engine = app.state.engine.execution_options(isolation_level="AUTOCOMMIT")
+    # Both share one pool. Its default suits reads, because they are the most frequent requests.
+    app.state.autocommit_engine = create_database_engine(QUERY_TIMEOUT_SECONDS, "AUTOCOMMIT")
+    app.state.engine = app.state.autocommit_engine.execution_options(
+        isolation_level="READ COMMITTED"
+    )
     app.add_middleware(GZipMiddleware, compresslevel=5)
     app.add_middleware(DefaultHeadersMiddleware, headers=DEFAULT_HEADERS)
     add_error_handlers(app)

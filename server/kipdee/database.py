@@ -30,9 +30,12 @@ def get_database_url() -> URL:
     return url.set(drivername="postgresql+asyncpg", query=query)
 
 
-def create_database_engine(query_timeout_seconds: float | None = None) -> AsyncEngine:
+def create_database_engine(
+    query_timeout_seconds: float | None = None, isolation_level: str = "READ COMMITTED"
+) -> AsyncEngine:
     engine = create_async_engine(
         get_database_url(),
+        isolation_level=isolation_level,
         pool_size=POOL_SIZE,
         max_overflow=0,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,

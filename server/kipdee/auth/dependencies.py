@@ -30,6 +30,7 @@ class AuthSessionStrategy:
     async def read_token(self, token: str | None, user_manager: UserManager) -> User | None:
         return await find_session_user(self.session, decode_token(token or "", "access"))
 
+    # The protocol requires these two. The routes call the services, for the refresh token.
     async def write_token(self, user: User) -> str:
         return (await start_auth_session(self.session, user.id)).access_token
 

@@ -1,9 +1,10 @@
 import uuid
 from datetime import datetime, timedelta
+from functools import cache
 from typing import Literal
 
 import jwt
-from pydantic import BaseModel, Field
+from pydantic import BaseModel, Field, SecretStr
 
 from kipdee.auth.models import AuthSession
 from kipdee.auth.schemas import TokensRead
@@ -24,8 +25,9 @@ class TokenClaims(BaseModel):
     expires_at: datetime = Field(alias="exp")
 
 
-def load_signing_key() -> jwt.Key:
-    return jwt.Key.load(get_settings().secret_key.get_secret_value(), ALGORITHM)
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), ALGORITHM)
 
 
 def encode_token(auth_session: AuthSession, audience: Audience, expires_at: datetime) -> str:
@@ -36,14 +38,14 @@ def encode_token(auth_session: AuthSession, audience: Audience, expires_at: date
         "aud": audience,
         "exp": expires_at,
     }
-    return jwt.encode(claims, load_signing_key(), ALGORITHM)
+    return jwt.encode(claims, load_signing_key(get_settings().secret_key), ALGORITHM)
 
 
 def decode_token(token: str, audience: Audience, *, allow_expired: bool = False) -> TokenClaims:
     try:
         claims = jwt.decode(
             token,
-            load_signing_key(),
+            load_signing_key(get_settings().secret_key),
             [ALGORITHM],
             audience=audience,
             options={"verify_exp": not allow_expired},
