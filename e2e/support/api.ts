@@ -163,7 +163,9 @@ export async function addCollateral(
     description: 'Rice field, Xaythany',
     estimatedValue: 180_000_000,
     details: { titleNumber: '0106-0482', areaSquareMeters: 3200 },
-    photoKeys: [await uploadPhoto(customer, 'land-title')],
+    photoKeys: overrides.photoKeys ?? [
+      await uploadPhoto(customer, 'land-title'),
+    ],
     ...overrides,
   };
   return callApi(customer, 'POST', '/collateral', body);

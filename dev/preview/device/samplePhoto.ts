@@ -1,5 +1,5 @@
 // Noise of this amplitude makes the JPEG about 1 MB at quality 75.
-const NOISE_AMPLITUDE = 200;
+const NOISE_AMPLITUDE = 270;
 
 function addNoise(image: ImageData): ImageData {
   for (let offset = 0; offset < image.data.length; offset += 4) {
