@@ -79,7 +79,8 @@ async def test_every_icon_is_in_the_sprite(factory, admin, client):
     assert icon_names <= set(re.findall(r'id="([\w-]+)"', sprite))
 
 
-async def test_query_count_does_not_grow_with_the_row_count(factory, admin, engine):
+async def test_query_count_does_not_grow_with_the_row_count(app, factory, admin):
+    engine = app.state.autocommit_engine
     pages = await arrange_pages(factory)
     expected_counts = {page.path: await count_queries(admin, engine, page.url) for page in pages}
 
