@@ -4,7 +4,7 @@ from enum import StrEnum, auto
 from sqlalchemy import ForeignKey
 from sqlalchemy.orm import Mapped, mapped_column
 
-from kipdee.models import Base, EncryptedText, Timestamp, UuidPrimaryKey
+from kipdee.models import Base, EncryptedText, Timestamp, UuidPrimaryKey, Versioned
 
 
 class StaffRole(StrEnum):
@@ -12,7 +12,7 @@ class StaffRole(StrEnum):
     ADMIN = auto()
 
 
-class StaffMember(Base):
+class StaffMember(Versioned, Base):
     __tablename__ = "staff_members"
 
     id: Mapped[UuidPrimaryKey]

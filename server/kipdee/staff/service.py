@@ -9,6 +9,7 @@ from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from kipdee.audit.decisions import Decision, begin_decision
 from kipdee.audit.models import AuditAction
 from kipdee.audit.service import record_audit_entry
 from kipdee.database import add_row_lock
@@ -55,15 +56,12 @@ async def create_staff(
     return credentials
 
 
-async def update_staff(
-    session: AsyncSession, admin_id: uuid.UUID, staff_id: uuid.UUID, fields: StaffFields
-) -> None:
+async def update_staff(session: AsyncSession, decision: Decision, fields: StaffFields) -> None:
     if fields.role is not StaffRole.ADMIN:
-        await check_not_last_admin(session, staff_id)
-    staff = await get_staff(session, staff_id, lock=True)
+        await check_not_last_admin(session, decision.record_id)
+    staff = await begin_decision(session, StaffMember, decision, AuditAction.STAFF_UPDATED)
     staff.assign_values(asdict(fields))
     await save_staff(session, staff)
-    record_audit_entry(session, admin_id, AuditAction.STAFF_UPDATED, staff_id)
 
 
 async def deactivate_staff(session: AsyncSession, admin_id: uuid.UUID, staff_id: uuid.UUID) -> None:

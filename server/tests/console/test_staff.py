@@ -21,6 +21,18 @@ async def test_role_change_applies_to_an_open_session(admin, officer):
     assert (await officer.get("/staff")).status_code == 200
 
 
+async def test_stale_form_does_not_undo_a_role_change(admin, officer):
+    url = f"/staff/{officer.staff.id}"
+    fields = {"name": "Kham", "email": officer.staff.email}
+    stale_form = await admin.open_form(url) | fields | {"role": "officer"}
+    await admin.submit_form(url, **fields, role="admin")
+
+    response = await admin.post(url, data=stale_form)
+
+    assert response.status_code == 409
+    assert (await officer.get("/staff")).status_code == 200
+
+
 async def test_reactivation_does_not_restore_earlier_sessions(admin, officer):
     await admin.submit_form(f"/staff/{officer.staff.id}/deactivate")
 

@@ -1,5 +1,6 @@
 import pytest
 
+from kipdee.audit.decisions import Decision
 from kipdee.database import open_session
 from kipdee.staff.models import StaffRole
 from kipdee.staff.queries import get_staff
@@ -26,9 +27,10 @@ async def test_last_admin_cannot_be_deactivated(engine, admin):
 
 async def test_last_admin_cannot_become_an_officer(engine, admin):
     fields = StaffFields(admin.name, admin.email, StaffRole.OFFICER)
+    decision = Decision(admin.id, admin.id, admin.version)
 
     with pytest.raises(LastAdminError):
-        await call_in_transaction(engine, update_staff, admin.id, admin.id, fields)
+        await call_in_transaction(engine, update_staff, decision, fields)
 
 
 async def test_one_of_two_admins_can_be_deactivated(factory, engine, admin):
@@ -53,6 +55,7 @@ async def test_two_admins_cannot_deactivate_each_other_in_parallel(factory, engi
 async def test_update_refuses_the_email_of_another_staff_member(factory, engine, admin):
     officer = await factory.create_staff()
     fields = StaffFields(officer.name, admin.email, officer.role)
+    decision = Decision(admin.id, officer.id, officer.version)
 
     with pytest.raises(DuplicateEmailError):
-        await call_in_transaction(engine, update_staff, admin.id, officer.id, fields)
+        await call_in_transaction(engine, update_staff, decision, fields)

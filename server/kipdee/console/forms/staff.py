@@ -1,7 +1,11 @@
+from wtforms import IntegerField
+from wtforms.validators import InputRequired
+
 from kipdee.console.forms.base import ConsoleForm
 from kipdee.console.forms.fields import EmailField, EnumField, TextField
 from kipdee.console.i18n import N_
 from kipdee.staff.models import StaffRole
+from kipdee.staff.service import StaffFields
 
 
 class StaffForm(ConsoleForm):
@@ -13,3 +17,10 @@ class StaffForm(ConsoleForm):
         default=StaffRole.OFFICER,
         description=N_("Administrators also manage products, staff and deletion requests."),
     )
+
+    def get_staff_fields(self) -> StaffFields:
+        return StaffFields(self.data["name"], self.data["email"], self.data["role"])
+
+
+class StaffUpdateForm(StaffForm):
+    version = IntegerField(validators=[InputRequired()])

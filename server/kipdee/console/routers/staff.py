@@ -2,14 +2,14 @@ import uuid
 
 from fastapi import APIRouter, Response
 
+from kipdee.audit.decisions import Decision
 from kipdee.console.context import Context
 from kipdee.console.forms.base import ConsoleForm
 from kipdee.console.forms.refusals import catch_refusal
-from kipdee.console.forms.staff import StaffForm
+from kipdee.console.forms.staff import StaffForm, StaffUpdateForm
 from kipdee.console.i18n import N_
 from kipdee.staff.queries import get_staff, list_staff
 from kipdee.staff.service import (
-    StaffFields,
     create_staff,
     deactivate_staff,
     reactivate_staff,
@@ -36,7 +36,7 @@ async def submit_new_member(context: Context) -> Response:
     form = await StaffForm.read_submitted(context.request)
     if form.validate():
         async with catch_refusal(context.session, form):
-            fields = StaffFields(**form.data)
+            fields = form.get_staff_fields()
             credentials = await create_staff(context.session, context.staff.id, fields)
             # A redirect would have to store the temporary password.
             return await context.render_page("staff/credentials.html", credentials=credentials)
@@ -46,16 +46,17 @@ async def submit_new_member(context: Context) -> Response:
 @router.get("/{id}")
 async def show_member(context: Context, id: uuid.UUID) -> Response:
     member = await get_staff(context.session, id)
-    form = StaffForm.create_initial(context.request, member)
+    form = StaffUpdateForm.create_initial(context.request, member)
     return await context.render_page("staff/form.html", form, member=member)
 
 
 @router.post("/{id}")
 async def submit_member(context: Context, id: uuid.UUID) -> Response:
-    form = await StaffForm.read_submitted(context.request)
+    form = await StaffUpdateForm.read_submitted(context.request)
     if form.validate():
         async with catch_refusal(context.session, form):
-            await update_staff(context.session, context.staff.id, id, StaffFields(**form.data))
+            decision = Decision(context.staff.id, id, form.data["version"])
+            await update_staff(context.session, decision, form.get_staff_fields())
             return context.redirect_with_message("/console/staff", N_("Staff member updated"))
     member = await get_staff(context.session, id)
     return await context.render_page("staff/form.html", form, member=member)

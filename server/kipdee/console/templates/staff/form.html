@@ -12,6 +12,7 @@
 <div class="columns equal">
   <div class="card">
     {% call forms.post_form(autocomplete="off") %}
+      {% if member %}{{ forms.version_field(form, member) }}{% endif %}
       {{ forms.field(form.name) }}
       {{ forms.field(form.email) }}
       {{ forms.field(form.role) }}
