@@ -6,10 +6,9 @@ import {
   openConsole,
 } from '../support/console';
 import {
-  CHOSEN_PASSWORD,
   completeFirstSignIn,
+  completeSecondSignIn,
   createStaffAccount,
-  submitCode,
   submitPassword,
 } from './staffAccounts';
 
@@ -38,12 +37,7 @@ test('an enrolled officer signs in with a password and a TOTP code', async ({
   await clickButton(page, 'Sign out');
   await expect(getHeading(page)).toHaveText('Sign in');
 
-  await submitPassword(page, { ...account, password: CHOSEN_PASSWORD });
-  // Enrolment used the current time step, and a code is single-use.
-  await submitCode(
-    page,
-    totp.generate({ timestamp: Date.now() + totp.period * 1000 }),
-  );
+  await completeSecondSignIn(page, account, totp);
 
   await expect(getHeading(page)).toHaveText('Overview');
 });

@@ -35,8 +35,9 @@ export async function createStaffAccount(
 export async function submitPassword(
   page: Page,
   { email, password }: StaffAccount,
+  signInUrl = '/console/sign-in',
 ) {
-  await page.goto('/console/sign-in');
+  await page.goto(signInUrl);
   await fillFields(page, { Email: email, Password: password });
   await clickButton(page, 'Continue');
 }
@@ -65,4 +66,22 @@ export async function completeFirstSignIn(
   await clickButton(page, 'Change password');
   await expectConfirmation(page, 'Password changed');
   return totp;
+}
+
+/** Signs in from the open sign-in page, after `completeFirstSignIn`. */
+export async function completeSecondSignIn(
+  page: Page,
+  account: StaffAccount,
+  totp: TOTP,
+) {
+  await submitPassword(
+    page,
+    { ...account, password: CHOSEN_PASSWORD },
+    page.url(),
+  );
+  // Enrolment used the current time step, and a code is single-use.
+  await submitCode(
+    page,
+    totp.generate({ timestamp: Date.now() + totp.period * 1000 }),
+  );
 }

@@ -12,7 +12,8 @@
 
 {% block body %}
 <a class="skip-link" href="#main">{{ _("Skip to content") }}</a>
-<div class="console">
+<script type="module" src="/static/js/unsent-input.js"></script>
+<div class="console" data-staff-id="{{ staff.id }}">
   <header class="sidebar">
     <a class="brand" href="/console/"><img src="/static/logo.svg" alt="">Kipdee Office</a>
     <nav aria-label="{{ _('Main menu') }}">
