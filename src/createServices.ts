@@ -12,6 +12,7 @@ import { createAuthentication } from './stores/authentication';
 import { createDrafts } from './stores/drafts';
 import { createLock } from './stores/lock';
 import { createPersistence } from './stores/persistence';
+import { createPhotoPicks } from './stores/photoPicks';
 import { createPhotos } from './stores/photos';
 import { createPreferencesStore } from './stores/preferences';
 import { createSession } from './stores/session';
@@ -65,11 +66,18 @@ export function createServices({
     persistence,
     tokenManager,
   });
+  const photoPicks = createPhotoPicks({
+    persistence,
+    photoFiles,
+    photoPicker,
+    tokenManager,
+    uploadQueue,
+  });
   const photos = createPhotos({
     api,
     drafts,
     photoFiles,
-    photoPicker,
+    photoPicks,
     tokenManager,
     uploadQueue,
   });
@@ -108,6 +116,7 @@ export function createServices({
     device,
     i18n,
     persistence,
+    photoPicks,
     preferences,
     session,
     uploadQueue,

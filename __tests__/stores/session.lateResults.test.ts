@@ -61,7 +61,7 @@ describe('finishing after sign-out', () => {
 
   it('a photo pick leaves no file and no upload', async () => {
     const releasePick = services.device.photoPicker.holdNextPick();
-    const picking = services.photos.pickPhotos('camera', 1);
+    const picking = queuePhotos(services, 1);
     await services.session.signOut();
 
     releasePick();

@@ -31,8 +31,14 @@ function createServicesOverFixture() {
 
 describe('stored format version 1', () => {
   it('restores every store whole', async () => {
-    const { account, drafts, preferences, restoreState, uploadQueue } =
-      createServicesOverFixture();
+    const {
+      account,
+      drafts,
+      photoPicks,
+      preferences,
+      restoreState,
+      uploadQueue,
+    } = createServicesOverFixture();
 
     await restoreState();
 
@@ -46,6 +52,9 @@ describe('stored format version 1', () => {
     );
     expect(uploadQueue.store.getState()).toMatchObject(
       fixture.storage.uploads.state,
+    );
+    expect(photoPicks.findPendingPick('kyc.backPhotoId')).toEqual(
+      fixture.storage.photoPick.state.pick,
     );
   });
 

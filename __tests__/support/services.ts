@@ -93,10 +93,11 @@ export async function signInSecondUser({
 
 /** Picks and queues `photo-1.jpg`, `photo-2.jpg` and so on. */
 export async function queuePhotos(
-  { photos }: TestServices,
+  { photoPicks }: TestServices,
   photoCount: number,
 ): Promise<void> {
   for (let index = 0; index < photoCount; index += 1) {
-    await photos.pickPhotos('camera', 1);
+    await photoPicks.pickPhotos({ fieldId: 'photoIds', source: 'camera' }, 1);
+    photoPicks.clearPendingPick();
   }
 }

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useIsMutating, useMutation, useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { Keyboard } from 'react-native';
 import { useStore } from 'zustand';
 import type { PhotoSize } from '../services/api/media';
@@ -10,11 +10,6 @@ import { isUploadPending } from '../stores/uploadQueue';
 import { useServices } from './useServices';
 
 const PHOTO_PICK_KEY = ['photoPick'];
-
-interface PhotoPickFailure {
-  source: PhotoSource;
-  status: 'denied' | 'failed';
-}
 
 export function usePhotoUri(photoId: string, size: PhotoSize) {
   const { photos } = useServices();
@@ -54,38 +49,60 @@ export function useUploadStatus(photoIds: string[]) {
   };
 }
 
-/** Picks up to `maxCount` photos and queues them for upload. */
+/** Picks up to `maxCount` photos and queues them for upload. It resumes an interrupted pick of `fieldId`. */
 export function usePhotoPicker(
+  fieldId: string,
   maxCount: number,
   onPicked: (photoIds: string[]) => void,
 ) {
-  const { photos } = useServices();
-  const [failure, setFailure] = useState<PhotoPickFailure | null>(null);
-  const { mutate, isPending } = useMutation({
+  const { photoPicks } = useServices();
+  const {
+    data: result,
+    variables: source,
+    isPending,
+    mutate,
+    reset,
+  } = useMutation({
     mutationKey: PHOTO_PICK_KEY,
-    mutationFn: (source: PhotoSource) => photos.pickPhotos(source, maxCount),
-    onSuccess(result, source) {
-      if (result.status === 'picked') {
-        onPicked(result.fileNames);
-      } else if (result.status !== 'cancelled') {
-        setFailure({ source, status: result.status });
-      }
-    },
+    mutationFn: (newSource: PhotoSource) =>
+      photoPicks.pickPhotos({ fieldId, source: newSource }, maxCount),
   });
   // Leaving the screen during the resize would keep the photos out of its draft.
   usePreventRemove(isPending, () => {});
 
-  function pickPhotos(source: PhotoSource): void {
+  useEffect(() => {
+    const pick = photoPicks.findPendingPick(fieldId);
+    if (pick) {
+      mutate(pick.source);
+    }
+  }, [fieldId, mutate, photoPicks]);
+
+  const completePick = useEffectEvent(() => {
+    if (result?.status === 'picked') {
+      onPicked(result.fileNames);
+    }
+    photoPicks.clearPendingPick();
+  });
+
+  // Unlike `onSuccess`, an effect does not run after an unmount, so the pick then stays pending.
+  useEffect(() => {
+    if (result) {
+      completePick();
+    }
+  }, [result]);
+
+  function pickPhotos(newSource: PhotoSource): void {
     Keyboard.dismiss();
-    setFailure(null);
-    mutate(source);
+    mutate(newSource);
   }
 
+  const status = result?.status;
+  const hasFailed = status === 'denied' || status === 'failed';
   return {
     isPicking: isPending,
-    failure,
+    failure: hasFailed && source ? { source, status } : null,
     pickPhotos,
-    dismissFailure: () => setFailure(null),
+    dismissFailure: reset,
   };
 }
 

@@ -1,20 +1,16 @@
 import type { Api } from '../services/api/createApi';
 import type { PhotoSize } from '../services/api/media';
 import type { TokenManager } from '../services/api/tokens';
-import type {
-  PhotoFiles,
-  PhotoPicker,
-  PhotoPickResult,
-  PhotoSource,
-} from '../services/device/types';
+import type { PhotoFiles } from '../services/device/types';
 import type { Drafts } from './drafts';
+import type { PhotoPicks } from './photoPicks';
 import type { UploadQueue } from './uploadQueue';
 
 interface PhotosOptions {
   api: Api;
   drafts: Drafts;
   photoFiles: PhotoFiles;
-  photoPicker: PhotoPicker;
+  photoPicks: PhotoPicks;
   tokenManager: TokenManager;
   uploadQueue: UploadQueue;
 }
@@ -28,7 +24,7 @@ export function createPhotos({
   api,
   drafts,
   photoFiles,
-  photoPicker,
+  photoPicks,
   tokenManager,
   uploadQueue,
 }: PhotosOptions) {
@@ -63,26 +59,6 @@ export function createPhotos({
         ? photoFiles.findFileUri(photoId)
         : getStoredPhotoUri(photoId, size),
 
-    /** Queues the picked photos for upload, or deletes them if the session has ended meanwhile. */
-    async pickPhotos(
-      source: PhotoSource,
-      maxCount: number,
-    ): Promise<PhotoPickResult> {
-      const signal = tokenManager.getSessionSignal();
-      const result = await photoPicker.pickPhotos(source, maxCount);
-      if (result.status !== 'picked') {
-        return result;
-      }
-      if (signal.aborted) {
-        await Promise.all(
-          result.fileNames.map(fileName => photoFiles.deleteFile(fileName)),
-        );
-        return { status: 'cancelled' };
-      }
-      uploadQueue.addPhotos(result.fileNames);
-      return result;
-    },
-
     /** Deletes this device's files of `key`, unless a draft shows one of them. */
     async deleteStoredPhoto(key: string): Promise<void> {
       const originalNames = listOriginalNames(key);
@@ -97,6 +73,7 @@ export function createPhotos({
     },
 
     async deleteAllPhotos(): Promise<void> {
+      photoPicks.clearPendingPick();
       uploadQueue.clearQueue();
       await photoFiles.deleteAllFiles();
     },

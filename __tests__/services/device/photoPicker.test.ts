@@ -1,3 +1,4 @@
+import { waitFor } from '@testing-library/react-native';
 import * as ImagePicker from 'react-native-image-picker';
 import * as Permissions from 'react-native-permissions';
 import { createPhotoPicker } from '../../../src/services/device/photoPicker';
@@ -31,10 +32,13 @@ function mockPickerResponse(response: ImagePicker.ImagePickerResponse): void {
 }
 
 function mockPickedPhotos(platform: PlatformName, photoCount: number): void {
-  const assets = Array.from({ length: photoCount }, () => ({
-    uri: writePickerFile(platform),
-  }));
-  mockPickerResponse({ assets });
+  const writePhotos = async () => ({
+    assets: Array.from({ length: photoCount }, () => ({
+      uri: writePickerFile(platform),
+    })),
+  });
+  launchCamera.mockImplementation(writePhotos);
+  launchImageLibrary.mockImplementation(writePhotos);
 }
 
 beforeEach(() => {
@@ -130,6 +134,50 @@ describe.each(PLATFORMS)('pickPhotos on %s', platform => {
 
     expect(launchImageLibrary).toHaveBeenCalledTimes(1);
   });
+});
+
+describe.each(PLATFORMS)('recoverPick on %s', platform => {
+  beforeEach(() => fakeBlobUtil.reset(platform));
+
+  it('saves the photo that the camera wrote', async () => {
+    writePickerFile(platform);
+
+    const result = await createPhotoPicker().recoverPick('camera');
+
+    expect(result).toEqual({ status: 'picked', fileNames: ['resized-1.jpg'] });
+  });
+
+  it('resolves to cancelled when the camera left its file empty', async () => {
+    writePickerFile(platform, '');
+
+    const result = await createPhotoPicker().recoverPick('camera');
+
+    expect(result).toEqual({ status: 'cancelled' });
+  });
+
+  it('ignores a file from before the camera opened', async () => {
+    writePickerFile(platform);
+    launchCamera.mockReturnValue(new Promise(() => {}));
+    createPhotoPicker().pickPhotos('camera', 1);
+    await waitFor(() => expect(launchCamera).toHaveBeenCalled());
+
+    const result = await createPhotoPicker().recoverPick('camera');
+
+    expect(result).toEqual({ status: 'cancelled' });
+  });
+
+  it.each(['camera', 'library'] as const)(
+    'deletes the temporary copies from the %s',
+    async source => {
+      writePickerFile(platform);
+
+      await createPhotoPicker().recoverPick(source);
+
+      expect(fakeBlobUtil.listFiles(DIRECTORIES[platform].temporary)).toEqual(
+        [],
+      );
+    },
+  );
 });
 
 describe('permissions', () => {

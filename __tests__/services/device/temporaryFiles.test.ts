@@ -1,6 +1,6 @@
 import {
   deletePickerFiles,
-  deleteTemporaryFiles,
+  deleteUploadBodies,
 } from '../../../src/services/device/temporaryFiles';
 import { DIRECTORIES, fakeBlobUtil } from './support/fakeBlobUtil';
 import { muteWarnings } from './support/nativeErrors';
@@ -39,13 +39,13 @@ describe('deletePickerFiles', () => {
   });
 });
 
-describe('deleteTemporaryFiles', () => {
+describe('deleteUploadBodies', () => {
   beforeEach(() => fakeBlobUtil.reset('android'));
 
   it('deletes the request body of an interrupted upload', async () => {
     fakeBlobUtil.writeFile(UPLOAD_BODY_PATH);
 
-    await deleteTemporaryFiles();
+    await deleteUploadBodies();
 
     expect(await fakeBlobUtil.fs.exists(UPLOAD_BODY_PATH)).toBe(false);
   });
@@ -54,6 +54,6 @@ describe('deleteTemporaryFiles', () => {
     muteWarnings();
     await fakeBlobUtil.fs.unlink(DIRECTORIES.android.cache);
 
-    await expect(deleteTemporaryFiles()).resolves.toBeUndefined();
+    await expect(deleteUploadBodies()).resolves.toBeUndefined();
   });
 });

@@ -27,10 +27,12 @@ export class FakePhotoPicker implements PhotoPicker {
       return { status };
     }
     await this.released;
-    this.photoCount += 1;
-    const fileName = `photo-${this.photoCount}.jpg`;
-    this.photoFiles.fileNames.add(fileName);
-    return { status, fileNames: [fileName] };
+    return this.savePhoto();
+  }
+
+  async recoverPick(source: PhotoSource): Promise<PhotoPickResult> {
+    const status = this.statuses[source];
+    return status === 'picked' ? this.savePhoto() : { status };
   }
 
   /** Delays the next photo until the returned function is called. */
@@ -38,5 +40,12 @@ export class FakePhotoPicker implements PhotoPicker {
     const release = createDeferred();
     this.released = release.promise;
     return release.resolve;
+  }
+
+  private savePhoto(): PhotoPickResult {
+    this.photoCount += 1;
+    const fileName = `photo-${this.photoCount}.jpg`;
+    this.photoFiles.fileNames.add(fileName);
+    return { status: 'picked', fileNames: [fileName] };
   }
 }

@@ -55,6 +55,9 @@ export function createBrowserPhotoPicker(settings: SettingsStore): PhotoPicker {
       );
     },
 
+    // A file dialog leaves nothing behind when its page reloads.
+    recoverPick: async () => ({ status: 'cancelled' }),
+
     async openPermissionSettings() {
       settings.setState({ camera: 'sample photo', library: 'file dialog' });
     },

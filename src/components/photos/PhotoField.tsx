@@ -13,17 +13,27 @@ import PhotoProblems from './PhotoProblems';
 
 const PHOTO_HEIGHT = 140;
 
+export interface PhotoFieldProps<
+  Values extends FieldValues,
+  Output,
+> extends FieldProps<Values, Output> {
+  draftId: string;
+}
+
 /** One photo. The field's value is its id, or an empty string. */
 const PhotoField = <Values extends FieldValues, Output>({
   control,
   name,
   label,
-}: FieldProps<Values, Output>) => {
+  draftId,
+}: PhotoFieldProps<Values, Output>) => {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const controller = useController({ control, name });
   const { field, fieldState } = controller;
-  const picker = usePhotoPicker(1, ([photoId = '']) => field.onChange(photoId));
+  const picker = usePhotoPicker(`${draftId}.${name}`, 1, ([photoId = '']) =>
+    field.onChange(photoId),
+  );
   const borderColor = fieldState.invalid ? colors.danger : colors.inputBorder;
 
   return (

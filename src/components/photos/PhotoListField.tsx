@@ -7,16 +7,16 @@ import { radii, spacing } from '../../theme/dimensions';
 import { PHOTO_SOURCES } from '../../theme/symbols';
 import AppText from '../AppText';
 import Field from '../form/Field';
-import type { FieldProps } from '../form/types';
 import Icon from '../Icon';
 import Touchable from '../Touchable';
 import EditablePhoto from './EditablePhoto';
+import type { PhotoFieldProps } from './PhotoField';
 import PhotoProblems from './PhotoProblems';
 
 interface PhotoListFieldProps<
   Values extends FieldValues,
   Output,
-> extends FieldProps<Values, Output> {
+> extends PhotoFieldProps<Values, Output> {
   maxCount: number;
 }
 
@@ -25,6 +25,7 @@ const PhotoListField = <Values extends FieldValues, Output>({
   control,
   name,
   label,
+  draftId,
   maxCount,
 }: PhotoListFieldProps<Values, Output>) => {
   const { t } = useTranslation();
@@ -33,7 +34,7 @@ const PhotoListField = <Values extends FieldValues, Output>({
   const { onChange } = controller.field;
   const photoIds: string[] = controller.field.value;
   const remainingCount = maxCount - photoIds.length;
-  const picker = usePhotoPicker(remainingCount, newIds =>
+  const picker = usePhotoPicker(`${draftId}.${name}`, remainingCount, newIds =>
     onChange([...photoIds, ...newIds]),
   );
 

@@ -119,6 +119,7 @@ const CollateralForm = ({ navigation, route, item }: CollateralFormProps) => {
       <PhotoListField
         control={control}
         name="photoIds"
+        draftId={id}
         label={t('collateral.photos')}
         maxCount={MAX_PHOTO_COUNT}
       />

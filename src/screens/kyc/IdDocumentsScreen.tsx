@@ -95,12 +95,14 @@ const DocumentStep = ({ source }: KycStepProps) => {
         <PhotoField
           control={control}
           name="frontPhotoId"
+          draftId={source.id}
           label={t(`idDocuments.front.${docType}`)}
         />
         {docType !== 'passport' && (
           <PhotoField
             control={control}
             name="backPhotoId"
+            draftId={source.id}
             label={t(`idDocuments.back.${docType}`)}
           />
         )}

@@ -11,12 +11,12 @@ import { createPhotoFiles } from './photoFiles';
 import { createPhotoPicker } from './photoPicker';
 import { createSecureStorage } from './secureStorage';
 import { createStorage } from './storage';
-import { deleteTemporaryFiles } from './temporaryFiles';
+import { deleteUploadBodies } from './temporaryFiles';
 import type { Device } from './types';
 
-/** Call once, at app start: it also deletes the previous process's temporary files. */
+/** Call once, at app start: it also deletes the previous process's upload bodies. */
 export function createNativeDevice(): Device {
-  deleteTemporaryFiles();
+  deleteUploadBodies();
 
   const appLifecycle = createAppLifecycle();
   return {

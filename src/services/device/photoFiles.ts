@@ -4,7 +4,7 @@ import {
   getPhotoDirectory,
   getPhotoPath,
 } from './photoDirectory';
-import { deleteTemporaryFiles } from './temporaryFiles';
+import { deletePickerFiles, deleteUploadBodies } from './temporaryFiles';
 import type { PhotoFiles } from './types';
 
 const { fs } = ReactNativeBlobUtil;
@@ -22,7 +22,7 @@ export function createPhotoFiles(): PhotoFiles {
 
     async deleteAllFiles() {
       await deleteIfExists(getPhotoDirectory());
-      await deleteTemporaryFiles();
+      await Promise.all([deletePickerFiles(), deleteUploadBodies()]);
     },
   };
 }

@@ -7,7 +7,7 @@ import {
   RESULTS,
 } from 'react-native-permissions';
 import { saveResizedPhotos } from './saveResizedPhotos';
-import { deletePickerFiles } from './temporaryFiles';
+import { deletePickerFiles, findCapturedPhotoUri } from './temporaryFiles';
 import type { PhotoPicker, PhotoPickResult, PhotoSource } from './types';
 
 async function requestCameraAccess(): Promise<boolean> {
@@ -36,9 +36,15 @@ async function pickAndSavePhotos(
   source: PhotoSource,
   maxCount: number,
 ): Promise<PhotoPickResult> {
+  // A `selectionLimit` of 0 means unlimited.
+  if (maxCount < 1) {
+    return { status: 'cancelled' };
+  }
   if (source === 'camera' && !(await requestCameraAccess())) {
     return { status: 'denied' };
   }
+  // `recoverPick` must not find a file of an earlier pick.
+  await deletePickerFiles();
   const { assets, didCancel, errorCode } = await launchPicker(source, maxCount);
   if (didCancel) {
     return { status: 'cancelled' };
@@ -54,30 +60,45 @@ async function pickAndSavePhotos(
   return { status: 'picked', fileNames: await saveResizedPhotos(uris) };
 }
 
+async function recoverAndSavePhoto(
+  source: PhotoSource,
+): Promise<PhotoPickResult> {
+  // A photo chosen from the library is still in the library.
+  const uri = source === 'camera' ? await findCapturedPhotoUri() : null;
+  return uri
+    ? { status: 'picked', fileNames: await saveResizedPhotos([uri]) }
+    : { status: 'cancelled' };
+}
+
 export function createPhotoPicker(): PhotoPicker {
   let isPicking = false;
 
-  return {
-    async pickPhotos(source, maxCount) {
-      // A second launch would leave the first promise pending, and a
-      // `selectionLimit` of 0 means unlimited.
-      if (isPicking || maxCount < 1) {
-        return { status: 'cancelled' };
-      }
-      isPicking = true;
-      try {
-        return await pickAndSavePhotos(source, maxCount);
-      } catch (error) {
-        console.warn(`pickPhotos failed for source=${source}`, error);
-        return { status: 'failed' };
-      } finally {
-        await deletePickerFiles();
-        isPicking = false;
-      }
-    },
+  async function runPick(
+    source: PhotoSource,
+    getResult: () => Promise<PhotoPickResult>,
+  ): Promise<PhotoPickResult> {
+    // A second launch would leave the first promise pending.
+    if (isPicking) {
+      return { status: 'cancelled' };
+    }
+    isPicking = true;
+    try {
+      return await getResult();
+    } catch (error) {
+      console.warn(`The photo pick failed for source=${source}`, error);
+      return { status: 'failed' };
+    } finally {
+      await deletePickerFiles();
+      isPicking = false;
+    }
+  }
 
-    openPermissionSettings() {
-      return openSettings();
-    },
+  return {
+    pickPhotos: (source, maxCount) =>
+      runPick(source, () => pickAndSavePhotos(source, maxCount)),
+
+    recoverPick: source => runPick(source, () => recoverAndSavePhoto(source)),
+
+    openPermissionSettings: () => openSettings(),
   };
 }

@@ -34,6 +34,8 @@ export interface PhotoPicker {
    * a long edge of at most 2000 px. Does not reject.
    */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<PhotoPickResult>;
+  /** Like `pickPhotos`, for a pick whose process was killed. It opens nothing. */
+  recoverPick(source: PhotoSource): Promise<PhotoPickResult>;
   openPermissionSettings(): Promise<void>;
 }
 

@@ -75,6 +75,7 @@ class FakeBlobUtil {
       this.entries.set(destination, this.readFile(path));
       this.entries.delete(path);
     },
+    stat: async (path: string) => ({ size: this.readFile(path)?.length }),
     unlink: async (path: string) => {
       if (Platform.OS === 'android' && !this.entries.has(path)) {
         throw createNativeError('EUNSPECIFIED', `Failed to delete '${path}'`);
