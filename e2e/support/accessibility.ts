@@ -5,6 +5,7 @@ export async function listSeriousViolations(page: Page): Promise<string[]> {
   // Legacy mode does not open a second tab for each page; no page has a frame.
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
     .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
