@@ -14,12 +14,17 @@ from kipdee.console.i18n import N_
 from kipdee.kyc.models import KycRejectionReason
 
 
-class DecisionForm(ConsoleForm):
+class VersionedForm(ConsoleForm):
+    """Changes a record. `version` is the version that the staff member saw."""
+
     version = IntegerField(validators=[InputRequired()])
-    note = NoteField(N_("Note (the customer sees this)"))
 
     def create_decision(self, staff_id: uuid.UUID, record_id: uuid.UUID) -> Decision:
-        return Decision(staff_id, record_id, self.data["version"], self.note.data)
+        return Decision(staff_id, record_id, self.data["version"], self.data.get("note"))
+
+
+class DecisionForm(VersionedForm):
+    note = NoteField(N_("Note (the customer sees this)"))
 
 
 class KycDecisionForm(DecisionForm):

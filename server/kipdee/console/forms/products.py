@@ -1,7 +1,7 @@
-from wtforms import BooleanField, IntegerField
-from wtforms.validators import InputRequired
+from wtforms import BooleanField
 
 from kipdee.console.forms.base import ConsoleForm
+from kipdee.console.forms.decisions import VersionedForm
 from kipdee.console.forms.fields import (
     AmountField,
     AprField,
@@ -35,5 +35,5 @@ class ProductForm(ConsoleForm):
     active = BooleanField(N_("Active: customers can apply for it"), default=True)
 
 
-class ProductUpdateForm(ProductForm):
-    version = IntegerField(validators=[InputRequired()])
+class ProductUpdateForm(ProductForm, VersionedForm):
+    pass

@@ -1,7 +1,5 @@
-from wtforms import IntegerField
-from wtforms.validators import InputRequired
-
 from kipdee.console.forms.base import ConsoleForm
+from kipdee.console.forms.decisions import VersionedForm
 from kipdee.console.forms.fields import EmailField, EnumField, TextField
 from kipdee.console.i18n import N_
 from kipdee.staff.models import StaffRole
@@ -22,5 +20,5 @@ class StaffForm(ConsoleForm):
         return StaffFields(self.data["name"], self.data["email"], self.data["role"])
 
 
-class StaffUpdateForm(StaffForm):
-    version = IntegerField(validators=[InputRequired()])
+class StaffUpdateForm(StaffForm, VersionedForm):
+    pass

@@ -2,7 +2,6 @@ import uuid
 
 from fastapi import APIRouter, Response
 
-from kipdee.audit.decisions import Decision
 from kipdee.console.context import Context
 from kipdee.console.forms.products import ProductForm, ProductUpdateForm
 from kipdee.console.forms.refusals import catch_refusal
@@ -53,7 +52,7 @@ async def submit_product(context: Context, id: uuid.UUID) -> Response:
     form = await ProductUpdateForm.read_submitted(context.request)
     if form.validate():
         async with catch_refusal(context.session, form):
-            decision = Decision(context.staff.id, id, form.data["version"])
+            decision = form.create_decision(context.staff.id, id)
             await update_product(context.session, decision, ProductFields.model_validate(form.data))
             return context.redirect_with_message("/console/products", N_("Product updated"))
     product = await get_product(context.session, id)

@@ -2,7 +2,6 @@ import uuid
 
 from fastapi import APIRouter, Response
 
-from kipdee.audit.decisions import Decision
 from kipdee.console.context import Context
 from kipdee.console.forms.base import ConsoleForm
 from kipdee.console.forms.refusals import catch_refusal
@@ -55,7 +54,7 @@ async def submit_member(context: Context, id: uuid.UUID) -> Response:
     form = await StaffUpdateForm.read_submitted(context.request)
     if form.validate():
         async with catch_refusal(context.session, form):
-            decision = Decision(context.staff.id, id, form.data["version"])
+            decision = form.create_decision(context.staff.id, id)
             await update_staff(context.session, decision, form.get_staff_fields())
             return context.redirect_with_message("/console/staff", N_("Staff member updated"))
     member = await get_staff(context.session, id)
