@@ -13,7 +13,7 @@ export interface StaffAccount {
   password: string;
 }
 
-export const CHOSEN_PASSWORD = 'mekong-river-42';
+const CHOSEN_PASSWORD = 'mekong-river-42';
 
 export function createStaffEmail(): string {
   return `${randomUUID().slice(0, 8)}@example.com`;
@@ -42,7 +42,7 @@ export async function submitPassword(
   await clickButton(page, 'Continue');
 }
 
-export async function submitCode(page: Page, code: string) {
+async function submitCode(page: Page, code: string) {
   await fillFields(page, { '6-digit code': code });
   await clickButton(page, 'Sign in');
 }
