@@ -43,7 +43,7 @@ async def test_every_field_refuses_unstorable_values(factory, route, options):
     request = await create_valid_request(factory, route, **options)
 
     status_codes = {
-        (pointer, value): (await request.replace_input(pointer, value).send()).status_code
+        (pointer, value): (await request.replace_input(pointer, value).send_request()).status_code
         for pointer in walk_pointers(request.inputs["body"])
         for value in UNSTORABLE_VALUES
     }

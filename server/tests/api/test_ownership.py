@@ -53,7 +53,7 @@ def test_table_lists_every_id_and_storage_key_in_the_api(app):
 async def test_request_of_the_owner_succeeds(factory, route):
     request = await create_valid_request(factory, route)
 
-    response = await request.send()
+    response = await request.send_request()
 
     assert response.is_success
 
@@ -63,7 +63,7 @@ async def test_reference_of_another_user_returns_404(factory, route, pointer):
     owner_request = await create_valid_request(factory, route)
     request = await create_valid_request(factory, route)
 
-    response = await request.replace_input(pointer, owner_request.get_input(pointer)).send()
+    response = await request.replace_input(pointer, owner_request.get_input(pointer)).send_request()
 
     assert response.status_code == 404
 

@@ -32,7 +32,7 @@ class ApiRequest:
         parent[name] = value
         return replace(self, inputs=inputs)
 
-    async def send(self):
+    async def send_request(self):
         method, path = self.route.split()
         return await self.client.request(
             method,
